@@ -1,0 +1,5 @@
+import { generateId } from '../../src/platform/ios/generateId';
+
+test('returns a version 4 UUID', () => {
+  expect(generateId()).toMatch(/^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/);
+});
