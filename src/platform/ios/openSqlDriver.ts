@@ -13,7 +13,6 @@ export async function openSqlDriver(): Promise<SqlDriver> {
   const database = open({ name: DATABASE_NAME });
   try {
     await database.execute('PRAGMA journal_mode = WAL');
-    await database.execute('PRAGMA foreign_keys = ON');
   } catch (error) {
     database.close();
     throw error;
