@@ -1,0 +1,29 @@
+import BigNumber from 'bignumber.js';
+
+/** Exact decimal arithmetic. Records hold decimals as plain strings; `toFixed()` produces one. */
+export const Decimal = BigNumber.clone({
+  DECIMAL_PLACES: 28,
+  ROUNDING_MODE: BigNumber.ROUND_HALF_UP,
+});
+export type Decimal = BigNumber;
+export type DecimalValue = Decimal | string;
+
+export const ZERO = new Decimal(0);
+export const ONE = new Decimal(1);
+
+/** Enough digits that quantity × price restores an amount of up to a trillion to the cent. */
+const DERIVED_SIGNIFICANT_DIGITS = 16;
+
+export function sumDecimals(values: readonly DecimalValue[]): Decimal {
+  return values.reduce<Decimal>((sum, value) => sum.plus(value), ZERO);
+}
+
+/** Tests an unsigned decimal string without parsing it. */
+export function isAboveZero(text: string): boolean {
+  return /[1-9]/.test(text);
+}
+
+/** Divides for a value that is stored in a record, such as a unit price derived from a total. */
+export function deriveQuotient(dividend: DecimalValue, divisor: DecimalValue): string {
+  return new Decimal(dividend).div(divisor).precision(DERIVED_SIGNIFICANT_DIGITS).toFixed();
+}

@@ -1,0 +1,63 @@
+import { MAX_TRADE_COUNT } from '../domain/limits';
+import { countTrades } from '../domain/portfolio';
+import { markDeleted } from '../domain/records';
+import { fail, succeed, type Result } from '../domain/result';
+import type { Failure } from './failures';
+import { findHoldingsViolation } from './holdingsRule';
+import { runMutation } from './mutation';
+import { draftRecords, type RecordInput } from './recordDrafts';
+import type { ServiceContext } from './ServiceContext';
+
+export type TradeInput = RecordInput<'trades'>;
+
+/** Adds or replaces trades of one asset in one transaction. The caller chooses each id. */
+export function saveTrades(
+  context: ServiceContext,
+  assetId: string,
+  inputs: readonly Omit<TradeInput, 'assetId'>[],
+): Promise<Result<null, Failure>> {
+  return runMutation<Failure>(context, base => {
+    const { portfolio } = base;
+    if (!portfolio.holdings.has(assetId)) return fail({ code: 'notFound' });
+    const added = inputs.filter(({ id }) => portfolio.records.trades.get(id)?.deleted ?? true);
+    if (countTrades(portfolio) + added.length > MAX_TRADE_COUNT)
+      return fail({ code: 'tradeLimit' });
+    const trades = draftRecords(
+      base,
+      'trades',
+      inputs.map(input => ({ ...input, assetId })),
+    );
+    if (!trades.ok) return trades;
+
+    // A new buy is never refused, even if it validates a flagged sell at the expense of a later one.
+    const onlyAddsBuys = added.filter(({ side }) => side === 'buy').length === inputs.length;
+    return succeed({
+      records: { trades: trades.value },
+      findViolation: next =>
+        onlyAddsBuys ? null : findHoldingsViolation(portfolio, next, assetId),
+    });
+  });
+}
+
+export function saveTrade(
+  context: ServiceContext,
+  input: TradeInput,
+): Promise<Result<null, Failure>> {
+  return saveTrades(context, input.assetId, [input]);
+}
+
+/** Deletes a trade or a split, unless that would make a later sell exceed holdings. */
+export function deleteLedgerEvent(
+  context: ServiceContext,
+  kind: 'trades' | 'splits',
+  id: string,
+): Promise<Result<null, Failure>> {
+  return runMutation<Failure>(context, ({ portfolio, now }) => {
+    const record = portfolio.records[kind].get(id);
+    if (!record) return fail({ code: 'notFound' });
+    return succeed({
+      records: { [kind]: [markDeleted(record, now)] },
+      findViolation: next => findHoldingsViolation(portfolio, next, record.assetId),
+    });
+  });
+}
