@@ -1,8 +1,9 @@
 import { fromDayNumber, toDayNumber } from './dates';
-import { Decimal, sumDecimals, ZERO } from './decimal';
+import { addDecimals, Decimal, sumDecimals, ZERO } from './decimal';
 import type { Holding } from './holding';
 import { countThroughDate } from './ordering';
 import { findValuationRate, type RateHistory } from './rates';
+import { convertToUsd } from './tradeAmounts';
 import { listValueChanges } from './valueChanges';
 
 export type DailyTotals = {
@@ -29,20 +30,18 @@ type HoldingGroup = {
 
 const NO_CHANGE: DayChange = { marketChange: ZERO, tradeChange: ZERO, contributionUsd: ZERO };
 
-/** Most terms of a sweep are the shared ZERO, and skipping them halves its additions. */
-function addDecimals(left: Decimal, right: Decimal): Decimal {
-  return left === ZERO ? right : right === ZERO ? left : left.plus(right);
+function addChanges(left: DayChange, right: DayChange): DayChange {
+  return {
+    marketChange: addDecimals(left.marketChange, right.marketChange),
+    tradeChange: addDecimals(left.tradeChange, right.tradeChange),
+    contributionUsd: addDecimals(left.contributionUsd, right.contributionUsd),
+  };
 }
 
-function convertToUsd(
-  value: Decimal,
-  group: HoldingGroup,
-  rates: RateHistory,
-  date: string,
-): Decimal {
-  const rate = findValuationRate(rates, group.currency, date);
-  if (!rate) throw new Error(`No rate for currency ${group.currency} on date ${date}`);
-  return rate.usdPerUnit === '1' ? value : value.times(rate.usdPerUnit);
+function getRate(rates: RateHistory, currency: string, date: string): string {
+  const rate = findValuationRate(rates, currency, date);
+  if (!rate) throw new Error(`No rate for currency ${currency} on date ${date}`);
+  return rate.usdPerUnit;
 }
 
 function groupHoldings(
@@ -66,17 +65,13 @@ function groupHoldings(
     const { baseValue, changes } = listValueChanges(holding, rates, baseDate, endDate);
     group.value = group.value.plus(baseValue);
     for (const change of changes) {
-      const sum = group.changesByDate.get(change.date) ?? NO_CHANGE;
-      group.changesByDate.set(change.date, {
-        marketChange: addDecimals(sum.marketChange, change.marketChange),
-        tradeChange: addDecimals(sum.tradeChange, change.tradeChange),
-        contributionUsd: addDecimals(sum.contributionUsd, change.contributionUsd),
-      });
+      const sum = group.changesByDate.get(change.date);
+      group.changesByDate.set(change.date, sum ? addChanges(sum, change) : change);
     }
   }
   return [...groups.values()].map(group => ({
     ...group,
-    valueUsd: convertToUsd(group.value, group, rates, baseDate),
+    valueUsd: convertToUsd(group.value, getRate(rates, group.currency, baseDate)),
   }));
 }
 
@@ -84,7 +79,9 @@ function groupHoldings(
 function getBaseNetContribution(
   holdings: readonly Holding[],
   groups: readonly HoldingGroup[],
+  baseDate: string,
 ): Decimal {
+  if (holdings.every(({ trades }) => countThroughDate(trades, baseDate) === 0)) return ZERO;
   let net = sumDecimals(
     holdings.map(({ ledger }) => new Decimal(ledger.costBasisUsd).minus(ledger.realizedPnlUsd)),
   );
@@ -107,8 +104,9 @@ export function listDailyTotals(
   endDate: string,
 ): DailyTotals[] {
   const startDay = toDayNumber(startDate);
-  const groups = groupHoldings(holdings, rates, fromDayNumber(startDay - 1), endDate);
-  let netContribution = getBaseNetContribution(holdings, groups);
+  const baseDate = fromDayNumber(startDay - 1);
+  const groups = groupHoldings(holdings, rates, baseDate, endDate);
+  let netContribution = getBaseNetContribution(holdings, groups, baseDate);
 
   function advanceToDate(date: string): DailyTotals {
     let previousAssetsUsd = ZERO;
@@ -121,10 +119,10 @@ export function listDailyTotals(
       const change = group.changesByDate.get(date);
       if (change) {
         const revalued = addDecimals(group.value, change.marketChange);
-        revaluedUsd = convertToUsd(revalued, group, rates, date);
+        const rate = getRate(rates, group.currency, date);
+        revaluedUsd = convertToUsd(revalued, rate);
         group.value = addDecimals(revalued, change.tradeChange);
-        group.valueUsd =
-          group.value === revalued ? revaluedUsd : convertToUsd(group.value, group, rates, date);
+        group.valueUsd = group.value === revalued ? revaluedUsd : convertToUsd(group.value, rate);
         contributionUsd = addDecimals(contributionUsd, change.contributionUsd);
       }
       if (group.isLiability) {

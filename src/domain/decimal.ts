@@ -14,6 +14,11 @@ export const ONE = new Decimal(1);
 /** Enough digits that quantity × price restores an amount of up to a trillion to the cent. */
 const DERIVED_SIGNIFICANT_DIGITS = 16;
 
+/** Skips the addition when a term is the shared `ZERO`, as most terms of a sweep are. */
+export function addDecimals(left: Decimal, right: Decimal): Decimal {
+  return left === ZERO ? right : right === ZERO ? left : left.plus(right);
+}
+
 export function sumDecimals(values: readonly DecimalValue[]): Decimal {
   return values.reduce<Decimal>((sum, value) => sum.plus(value), ZERO);
 }

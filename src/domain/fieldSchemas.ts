@@ -3,6 +3,7 @@ import { isCurrencyCode } from './currencies';
 import { isValidDate } from './dates';
 import { Decimal, isAboveZero } from './decimal';
 import {
+  MAX_DATE,
   MAX_DECIMAL_PLACES,
   MAX_INTEGER_DIGITS,
   MAX_NAME_LENGTH,
@@ -90,11 +91,21 @@ export const timestampSchema = z.iso
     text.length === STORED_TIMESTAMP_LENGTH && text.endsWith('Z')
       ? text
       : new Date(text).toISOString(),
+  )
+  // A year outside 0000 to 9999 is written with a sign, which sorts before every digit.
+  .refine(timestamp => timestamp >= '0000' && timestamp < MAX_DATE, 'invalidDate');
+
+/** Half of an emoji, left by a truncated text, has no UTF-8 form for SQLite to store. */
+function replaceLoneSurrogates(text: string): string {
+  return text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g, match =>
+    match.length === 2 ? match : '\uFFFD',
   );
+}
 
 export const nameSchema = z
   .string(getMissingOr('invalid'))
   .trim()
+  .overwrite(replaceLoneSurrogates)
   .min(1, 'required')
   .max(MAX_NAME_LENGTH, 'nameTooLong');
 
@@ -102,6 +113,7 @@ function createOptionalTextSchema(maxLength: number, error: FieldError) {
   return z
     .string()
     .trim()
+    .overwrite(replaceLoneSurrogates)
     .max(maxLength, error)
     .nullish()
     .transform(text => text || null);
@@ -118,11 +130,12 @@ export const splitTermSchema = z
     'invalidSplitTerm',
   );
 
-export const anyDateSchema = z
-  .string(getMissingOr('invalidDate'))
-  .refine(isValidDate, 'invalidDate')
-  .refine(date => date >= MIN_DATE, 'dateTooEarly');
-
 export function createDateSchema(maxDate: string) {
-  return anyDateSchema.refine(date => date <= maxDate, 'dateInFuture');
+  return z
+    .string(getMissingOr('invalidDate'))
+    .refine(isValidDate, 'invalidDate')
+    .refine(date => date >= MIN_DATE, 'dateTooEarly')
+    .refine(date => date <= maxDate, 'dateInFuture');
 }
+
+export const anyDateSchema = createDateSchema(MAX_DATE);

@@ -1,7 +1,7 @@
 import { addMonths, countDaysBetween, getEarlierDate, getMonth } from './dates';
 import { ZERO, type Decimal } from './decimal';
 import type { Holding } from './holding';
-import { getTradeAmountUsd } from './tradeAmounts';
+import { parseTrade } from './tradeAmounts';
 
 export type Habit = {
   firstBuyDate: string | null;
@@ -38,7 +38,10 @@ export function calculateHabit(holdings: readonly Holding[], today: string): Hab
       buyDates.add(trade.tradeDate);
       if (trade.tradeDate < firstChartedDate) continue;
       const month = getMonth(trade.tradeDate);
-      costByMonth.set(month, getTradeAmountUsd(trade, false).plus(costByMonth.get(month) ?? ZERO));
+      costByMonth.set(
+        month,
+        parseTrade(trade, false).amountUsd.plus(costByMonth.get(month) ?? ZERO),
+      );
     }
   }
   const firstBuyDate = buyDates.size > 0 ? [...buyDates].reduce(getEarlierDate) : null;

@@ -1,4 +1,5 @@
-import { Decimal, isAboveZero } from './decimal';
+import { addDays } from './dates';
+import { Decimal, isAboveZero, sumDecimals, ZERO } from './decimal';
 import { buildLedger, extendLedger, type Ledger, type LedgerEvent } from './ledger';
 import {
   compareDates,
@@ -6,9 +7,10 @@ import {
   compareTrades,
   countCommonPrefix,
   countThroughDate,
-  getDate,
 } from './ordering';
 import type { Asset, PriceRecord, Split, Trade } from './records';
+import { rewindLedger } from './rewindLedger';
+import { splitQuantity } from './splits';
 
 /** The live records of one asset, in any order. */
 export type AssetRecords = {
@@ -35,13 +37,11 @@ export type Holding = {
 
 function mergeEvents(trades: readonly Trade[], splits: readonly Split[]): readonly LedgerEvent[] {
   if (splits.length === 0) return trades;
-  return [...splits, ...trades]
-    .map((event, index) => ({ event, index }))
-    .sort(
-      (left, right) =>
-        compareText(getDate(left.event), getDate(right.event)) || left.index - right.index,
-    )
-    .map(({ event }) => event);
+  const events: LedgerEvent[] = [...trades];
+  splits.forEach((split, index) => {
+    events.splice(countThroughDate(trades, addDays(split.date, -1)) + index, 0, split);
+  });
+  return events;
 }
 
 function assembleHolding(
@@ -71,15 +71,24 @@ function assembleHolding(
   };
 }
 
-/** Builds a holding. When events were only appended since `previous`, its ledger is continued. */
+/** Rewinds the previous ledger to the first changed event when that is the shorter way. */
+function updateLedger(
+  asset: Asset,
+  events: readonly LedgerEvent[],
+  previous: Holding | undefined,
+): Ledger {
+  if (previous?.asset.isLiability !== asset.isLiability) return buildLedger(asset, events);
+  const keptCount = countCommonPrefix(previous.events, events);
+  const rewound =
+    keptCount >= previous.events.length / 2
+      ? rewindLedger(previous.ledger, previous.events, keptCount, asset.isLiability)
+      : null;
+  return rewound ? extendLedger(asset, rewound, events, keptCount) : buildLedger(asset, events);
+}
+
+/** Builds a holding, reusing what it can of the ledger of `previous`. */
 export function buildHolding(records: AssetRecords, previous: Holding | undefined): Holding {
-  const { asset } = records;
-  return assembleHolding(records, events =>
-    previous?.asset.isLiability === asset.isLiability &&
-    countCommonPrefix(previous.events, events) === previous.events.length
-      ? extendLedger(asset, previous.ledger, events, previous.events.length)
-      : buildLedger(asset, events),
-  );
+  return assembleHolding(records, events => updateLedger(records.asset, events, previous));
 }
 
 /** Pairs records with the ledger that was stored for them. */
@@ -87,20 +96,24 @@ export function restoreHolding(records: AssetRecords, ledger: Ledger): Holding {
   return assembleHolding(records, () => ledger);
 }
 
+function getQuantityChange({ side, quantity }: Trade): string {
+  return side === 'buy' ? quantity : `-${quantity}`;
+}
+
 /** Returns the quantity held at the end of `date`, replaying the shorter side of the history. */
 export function getQuantityOnDate(holding: Holding, date: string): Decimal {
-  const earlierCount = countThroughDate(holding.events, date);
-  const hasLaterSplit = holding.splits.some(split => split.date > date);
-  if (hasLaterSplit || earlierCount < holding.events.length / 4) {
-    return new Decimal(buildLedger(holding.asset, holding.events.slice(0, earlierCount)).quantity);
+  const { countedTrades, splits, ledger } = holding;
+  const earlierCount = countThroughDate(countedTrades, date);
+  const earlierSplits = splits.slice(0, countThroughDate(splits, date));
+  if (earlierSplits.length === splits.length && earlierCount >= countedTrades.length / 2) {
+    const laterChange = sumDecimals(countedTrades.slice(earlierCount).map(getQuantityChange));
+    return new Decimal(ledger.quantity).minus(laterChange);
   }
-  return holding.countedTrades
-    .slice(countThroughDate(holding.countedTrades, date))
-    .reduce(
-      (quantity, trade) =>
-        trade.side === 'buy' ? quantity.minus(trade.quantity) : quantity.plus(trade.quantity),
-      new Decimal(holding.ledger.quantity),
-    );
+  return mergeEvents(countedTrades.slice(0, earlierCount), earlierSplits).reduce<Decimal>(
+    (quantity, event) =>
+      'side' in event ? quantity.plus(getQuantityChange(event)) : splitQuantity(quantity, event),
+    ZERO,
+  );
 }
 
 /** Returns the asset's `lastPrice` and `lastPriceAt`, which mirror its newest price record. */

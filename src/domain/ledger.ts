@@ -1,7 +1,7 @@
-import { Decimal, ZERO } from './decimal';
+import { addDecimals, Decimal, ZERO } from './decimal';
 import type { Asset, Split, Trade } from './records';
 import { splitQuantity } from './splits';
-import { getTradeAmountUsd } from './tradeAmounts';
+import { parseTrade } from './tradeAmounts';
 
 export type LedgerEvent = Trade | Split;
 
@@ -61,6 +61,26 @@ export function createEmptyLedger(assetId: string): Ledger {
   };
 }
 
+/** A lot that a builder has opened or changed. Most are sold again before they need to be text. */
+type WorkingLot = Pick<Lot, 'sequence' | 'buyTradeId' | 'openDate'> & {
+  quantity: Decimal;
+  cost: Decimal;
+};
+
+function toWorkingLot(lot: Lot | WorkingLot): WorkingLot {
+  if ('quantity' in lot) return lot;
+  const { sequence, buyTradeId, openDate } = lot;
+  const quantity = new Decimal(lot.qtyRemaining);
+  return { sequence, buyTradeId, openDate, quantity, cost: new Decimal(lot.costUsd) };
+}
+
+function toStoredLot(lot: Lot | WorkingLot, assetId: string): Lot {
+  if (!('quantity' in lot)) return lot;
+  const { sequence, buyTradeId, openDate } = lot;
+  const qtyRemaining = lot.quantity.toFixed();
+  return { assetId, sequence, buyTradeId, openDate, qtyRemaining, costUsd: lot.cost.toFixed() };
+}
+
 /** Applies events in order to a copy of a ledger. Rows that do not change keep their identity. */
 class LedgerBuilder {
   private quantity: Decimal;
@@ -68,7 +88,7 @@ class LedgerBuilder {
   /** The cost of the units sold so far. */
   private soldCost: Decimal;
   private realized: Decimal;
-  private lots: Lot[];
+  private lots: (Lot | WorkingLot)[];
   private firstOpenIndex = 0;
   private readonly entries: RealizedEntry[];
   private readonly oversoldTrades: OversoldTrade[];
@@ -87,44 +107,39 @@ class LedgerBuilder {
   }
 
   applyBuy(buy: Trade, sequence: number): void {
-    const cost = getTradeAmountUsd(buy, this.asset.isLiability);
-    this.quantity = this.quantity.plus(buy.quantity);
+    const { quantity, amountUsd: cost } = parseTrade(buy, this.asset.isLiability);
+    this.quantity = this.quantity.plus(quantity);
     this.invested = this.invested.plus(cost);
-    this.lots.push({
-      assetId: this.asset.id,
-      sequence,
-      buyTradeId: buy.id,
-      openDate: buy.tradeDate,
-      qtyRemaining: buy.quantity,
-      costUsd: cost.toFixed(),
-    });
+    this.lots.push({ sequence, buyTradeId: buy.id, openDate: buy.tradeDate, quantity, cost });
   }
 
   applySell(sell: Trade): void {
-    const soldQuantity = new Decimal(sell.quantity);
+    const { quantity: soldQuantity, amountUsd: proceeds } = parseTrade(
+      sell,
+      this.asset.isLiability,
+    );
     if (soldQuantity.gt(this.quantity)) {
       this.oversoldTrades.push({ tradeId: sell.id, heldQuantity: this.quantity.toFixed() });
       return;
     }
-    const proceeds = getTradeAmountUsd(sell, this.asset.isLiability);
     let unmatchedQuantity = soldQuantity;
     let unmatchedProceeds = proceeds;
     let sellCost = ZERO;
     while (!unmatchedQuantity.isZero()) {
-      const { lot, quantity, cost } = this.consumeOldestLot(unmatchedQuantity);
+      const { buyTradeId, openDate, quantity, cost } = this.consumeOldestLot(unmatchedQuantity);
       unmatchedQuantity = unmatchedQuantity.minus(quantity);
       const share = unmatchedQuantity.isZero()
         ? unmatchedProceeds
         : proceeds.times(quantity).div(soldQuantity);
       unmatchedProceeds = unmatchedProceeds.minus(share);
-      sellCost = sellCost.plus(cost);
+      sellCost = addDecimals(sellCost, cost);
       this.entries.push({
         assetId: this.asset.id,
         sequence: this.entries.length,
         sellTradeId: sell.id,
         sellDate: sell.tradeDate,
-        buyTradeId: lot.buyTradeId,
-        openDate: lot.openDate,
+        buyTradeId,
+        openDate,
         qty: quantity.toFixed(),
         proceedsUsd: share.toFixed(),
         costUsd: cost.toFixed(),
@@ -139,14 +154,17 @@ class LedgerBuilder {
   applySplit(split: Split): void {
     this.quantity = splitQuantity(this.quantity, split);
     let unassignedQuantity = this.quantity;
-    this.lots = this.lots.slice(this.firstOpenIndex).map((lot, index, lots) => {
-      const quantity =
-        index === lots.length - 1
-          ? unassignedQuantity
-          : Decimal.min(splitQuantity(lot.qtyRemaining, split), unassignedQuantity);
-      unassignedQuantity = unassignedQuantity.minus(quantity);
-      return { ...lot, qtyRemaining: quantity.toFixed() };
-    });
+    this.lots = this.lots
+      .slice(this.firstOpenIndex)
+      .map(toWorkingLot)
+      .map((lot, index, lots) => {
+        const quantity =
+          index === lots.length - 1
+            ? unassignedQuantity
+            : Decimal.min(splitQuantity(lot.quantity, split), unassignedQuantity);
+        unassignedQuantity = unassignedQuantity.minus(quantity);
+        return { ...lot, quantity };
+      });
     this.firstOpenIndex = 0;
   }
 
@@ -158,31 +176,30 @@ class LedgerBuilder {
       realizedPnlUsd: this.realized.toFixed(),
       investedUsd: this.invested.toFixed(),
       oversoldTrades: this.oversoldTrades,
-      lots: this.lots.slice(this.firstOpenIndex),
+      lots: this.lots.slice(this.firstOpenIndex).map(lot => toStoredLot(lot, this.asset.id)),
       realizedEntries: this.entries,
     };
   }
 
-  /** Removes up to `maxQuantity` units, and their share of the cost, from the oldest open lot. */
-  private consumeOldestLot(maxQuantity: Decimal): { lot: Lot; quantity: Decimal; cost: Decimal } {
-    const lot = this.lots[this.firstOpenIndex];
-    if (!lot)
+  /** Removes and returns up to `maxQuantity` units of the oldest open lot, with their cost. */
+  private consumeOldestLot(maxQuantity: Decimal): WorkingLot {
+    const oldest = this.lots[this.firstOpenIndex];
+    if (!oldest)
       throw new Error(
         `No open lot for maxQuantity ${maxQuantity.toFixed()} of asset ${this.asset.id}`,
       );
-    const lotQuantity = new Decimal(lot.qtyRemaining);
-    const lotCost = new Decimal(lot.costUsd);
-    if (lotQuantity.lte(maxQuantity)) {
+    const lot = toWorkingLot(oldest);
+    if (lot.quantity.lte(maxQuantity)) {
       this.firstOpenIndex++;
-      return { lot, quantity: lotQuantity, cost: lotCost };
+      return lot;
     }
-    const cost = lotCost.times(maxQuantity).div(lotQuantity);
+    const cost = lot.cost.times(maxQuantity).div(lot.quantity);
     this.lots[this.firstOpenIndex] = {
       ...lot,
-      qtyRemaining: lotQuantity.minus(maxQuantity).toFixed(),
-      costUsd: lotCost.minus(cost).toFixed(),
+      quantity: lot.quantity.minus(maxQuantity),
+      cost: lot.cost.minus(cost),
     };
-    return { lot, quantity: maxQuantity, cost };
+    return { ...lot, quantity: maxQuantity, cost };
   }
 }
 

@@ -1,6 +1,8 @@
 export const MAX_FILE_BYTES = 64 * 1024 * 1024;
 export const MAX_TRADE_COUNT = 250_000;
 export const MIN_DATE = '1950-01-01';
+/** Bounds timestamps and plans, whose arithmetic must keep a four-digit year. */
+export const MAX_DATE = '2999-12-31';
 /** A file may come from a device in another time zone or with a fast clock. */
 export const MAX_FILE_DAYS_AHEAD = 7;
 export const MAX_INTEGER_DIGITS = 18;

@@ -4,8 +4,11 @@ export function memoizeByIdentity<Input extends object, Output extends object>(
 ): (input: Input) => Output {
   const outputs = new WeakMap<Input, Output>();
   return input => {
-    const output = outputs.get(input) ?? calculate(input);
-    outputs.set(input, output);
+    let output = outputs.get(input);
+    if (!output) {
+      output = calculate(input);
+      outputs.set(input, output);
+    }
     return output;
   };
 }

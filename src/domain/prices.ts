@@ -3,8 +3,9 @@ import { Decimal, ONE, type DecimalValue } from './decimal';
 import type { Holding } from './holding';
 import { findLatest } from './ordering';
 import { findValuationRate, type RateHistory } from './rates';
-import { isCash, type Trade } from './records';
+import { isCash, type Asset, type PriceRecord, type Trade } from './records';
 import { splitPrice } from './splits';
+import { parseTrade } from './tradeAmounts';
 
 export type KnownPrice = {
   /** In the asset's currency, adjusted for splits since `date`. */
@@ -17,36 +18,38 @@ export type KnownPrice = {
 const CASH_PRICE: KnownPrice = { value: ONE, date: '', enteredAt: null };
 const SUSPICIOUS_PRICE_FACTOR = 10;
 
-function getTradePrice(trade: Trade, currency: string, rates: RateHistory): KnownPrice | null {
-  let value = new Decimal(trade.unitPrice);
-  if (trade.currency !== currency) {
-    const rate = findValuationRate(rates, currency, trade.tradeDate);
+function getTradePrice(trade: Trade, asset: Asset, rates: RateHistory): KnownPrice | null {
+  let value = parseTrade(trade, asset.isLiability).unitPrice;
+  if (trade.currency !== asset.currency) {
+    const rate = findValuationRate(rates, asset.currency, trade.tradeDate);
     if (!rate) return null;
     value = value.times(trade.usdRate).div(rate.usdPerUnit);
   }
   return { value, date: trade.tradeDate, enteredAt: trade.createdAt };
 }
 
-function findUnadjustedPrice(
-  holding: Holding,
+/** Chooses the price on `date` from the latest price record and priced trade through that date. */
+export function selectPrice(
+  { asset, splits }: Holding,
   rates: RateHistory,
   date: string,
+  record: PriceRecord | undefined,
+  trade: Trade | undefined,
 ): KnownPrice | null {
-  const record = findLatest(holding.prices, date);
-  const trade = findLatest(holding.pricedTrades, date);
-  if (record && (!trade || record.date >= trade.tradeDate)) {
-    return { value: new Decimal(record.price), date: record.date, enteredAt: record.updatedAt };
-  }
-  return trade ? getTradePrice(trade, holding.asset.currency, rates) : null;
+  if (isCash(asset)) return CASH_PRICE;
+  const price =
+    record && (!trade || record.date >= trade.tradeDate)
+      ? { value: new Decimal(record.price), date: record.date, enteredAt: record.updatedAt }
+      : trade && getTradePrice(trade, asset, rates);
+  if (!price || splits.length === 0) return price ?? null;
+  const laterSplits = splits.filter(split => split.date > price.date && split.date <= date);
+  return { ...price, value: laterSplits.reduce<Decimal>(splitPrice, price.value) };
 }
 
 /** Returns the last known price on `date`, from price records and trades; null without either. */
 export function findPrice(holding: Holding, rates: RateHistory, date: string): KnownPrice | null {
-  if (isCash(holding.asset)) return CASH_PRICE;
-  const price = findUnadjustedPrice(holding, rates, date);
-  if (!price || holding.splits.length === 0) return price;
-  const laterSplits = holding.splits.filter(split => split.date > price.date && split.date <= date);
-  return { ...price, value: laterSplits.reduce<Decimal>(splitPrice, price.value) };
+  const record = findLatest(holding.prices, date);
+  return selectPrice(holding, rates, date, record, findLatest(holding.pricedTrades, date));
 }
 
 /** Returns when a price or rate was current: its entry time, or the end of its date if backdated. */

@@ -1,16 +1,53 @@
 import { Decimal } from './decimal';
+import { memoizeByIdentity } from './memoize';
 import type { Trade } from './records';
 
 export type TradeTerms = Pick<Trade, 'side' | 'quantity' | 'unitPrice' | 'fee' | 'usdRate'>;
 
+/** A stored trade's decimals, which the ledger and the daily totals both need. */
+export type ParsedTrade = {
+  quantity: Decimal;
+  unitPrice: Decimal;
+  /** A buy's cost or a sell's proceeds; negative for a liability. */
+  amountUsd: Decimal;
+};
+
+function applyFee(
+  gross: Decimal,
+  { side, fee }: Pick<Trade, 'side' | 'fee'>,
+  isLiability: boolean,
+): Decimal {
+  const signedGross = isLiability ? gross.negated() : gross;
+  if (fee === '0') return signedGross;
+  return side === 'buy' ? signedGross.plus(fee) : signedGross.minus(fee);
+}
+
+export function convertToUsd(amount: Decimal, usdPerUnit: string): Decimal {
+  return usdPerUnit === '1' ? amount : amount.times(usdPerUnit);
+}
+
 /** Returns a buy's cost or a sell's proceeds in the trade's currency; negative for a liability. */
 export function getTradeAmount(trade: Omit<TradeTerms, 'usdRate'>, isLiability: boolean): Decimal {
-  const gross = new Decimal(trade.quantity).times(trade.unitPrice);
-  const signedGross = isLiability ? gross.negated() : gross;
-  return trade.side === 'buy' ? signedGross.plus(trade.fee) : signedGross.minus(trade.fee);
+  return applyFee(new Decimal(trade.quantity).times(trade.unitPrice), trade, isLiability);
 }
 
 export function getTradeAmountUsd(trade: TradeTerms, isLiability: boolean): Decimal {
-  const amount = getTradeAmount(trade, isLiability);
-  return trade.usdRate === '1' ? amount : amount.times(trade.usdRate);
+  return convertToUsd(getTradeAmount(trade, isLiability), trade.usdRate);
+}
+
+function createTradeParser(isLiability: boolean): (trade: Trade) => ParsedTrade {
+  return memoizeByIdentity((trade: Trade) => {
+    const quantity = new Decimal(trade.quantity);
+    const unitPrice = new Decimal(trade.unitPrice);
+    const amount = applyFee(quantity.times(unitPrice), trade, isLiability);
+    return { quantity, unitPrice, amountUsd: convertToUsd(amount, trade.usdRate) };
+  });
+}
+
+const parseOwnedTrade = createTradeParser(false);
+const parseLiabilityTrade = createTradeParser(true);
+
+/** Parses a stored trade once; later calls return the same decimals. */
+export function parseTrade(trade: Trade, isLiability: boolean): ParsedTrade {
+  return isLiability ? parseLiabilityTrade(trade) : parseOwnedTrade(trade);
 }

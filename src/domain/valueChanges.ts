@@ -1,10 +1,11 @@
-import { ZERO, type Decimal } from './decimal';
+import { getEarlierDate } from './dates';
+import { addDecimals, ZERO, type Decimal } from './decimal';
 import { getQuantityOnDate, type Holding } from './holding';
 import { countThroughDate, getDate } from './ordering';
-import { findPrice } from './prices';
+import { selectPrice } from './prices';
 import type { RateHistory } from './rates';
 import { splitQuantity } from './splits';
-import { getTradeAmountUsd } from './tradeAmounts';
+import { parseTrade } from './tradeAmounts';
 
 /** What one day did to the value of one holding, in the asset's currency. */
 export type ValueChange = {
@@ -17,10 +18,6 @@ export type ValueChange = {
   contributionUsd: Decimal;
 };
 
-function getPriceValue(holding: Holding, rates: RateHistory, date: string): Decimal {
-  return findPrice(holding, rates, date)?.value ?? ZERO;
-}
-
 /**
  * Values a holding at the end of `baseDate`, and lists the change on each later day through
  * `endDate` that has a trade, split or price. Values are unsigned, also for a liability.
@@ -31,23 +28,29 @@ export function listValueChanges(
   baseDate: string,
   endDate: string,
 ): { baseValue: Decimal; changes: ValueChange[] } {
-  const { asset, events, prices } = holding;
+  const { asset, events, prices, pricedTrades } = holding;
   const oversoldIds = new Set(holding.ledger.oversoldTrades.map(({ tradeId }) => tradeId));
-  let quantity = getQuantityOnDate(holding, baseDate);
-  const baseValue = quantity.times(getPriceValue(holding, rates, baseDate));
-  let value = baseValue;
+  // Each index is that of the first item not yet applied.
   let eventIndex = countThroughDate(events, baseDate);
   let priceIndex = countThroughDate(prices, baseDate);
-  const changes: ValueChange[] = [];
+  let pricedTradeIndex = countThroughDate(pricedTrades, baseDate);
+
+  function getPrice(date: string): Decimal {
+    const trade = pricedTrades[pricedTradeIndex - 1];
+    return selectPrice(holding, rates, date, prices[priceIndex - 1], trade)?.value ?? ZERO;
+  }
 
   function getNextDate(): string | undefined {
     const event = events[eventIndex];
+    const eventDate = event && getDate(event);
     const priceDate = prices[priceIndex]?.date;
-    return event && (priceDate === undefined || getDate(event) < priceDate)
-      ? getDate(event)
-      : priceDate;
+    return eventDate && priceDate ? getEarlierDate(eventDate, priceDate) : (eventDate ?? priceDate);
   }
 
+  let quantity = getQuantityOnDate(holding, baseDate);
+  const baseValue = quantity.times(getPrice(baseDate));
+  let value = baseValue;
+  const changes: ValueChange[] = [];
   for (let date = getNextDate(); date !== undefined && date <= endDate; date = getNextDate()) {
     let openingQuantity = quantity;
     let contributionUsd = ZERO;
@@ -58,17 +61,17 @@ export function listValueChanges(
     ) {
       if (!('side' in event)) {
         openingQuantity = quantity = splitQuantity(quantity, event);
-      } else if (event.side === 'buy') {
-        quantity = quantity.plus(event.quantity);
-        contributionUsd = contributionUsd.plus(getTradeAmountUsd(event, asset.isLiability));
       } else if (!oversoldIds.has(event.id)) {
-        quantity = quantity.minus(event.quantity);
-        contributionUsd = contributionUsd.minus(getTradeAmountUsd(event, asset.isLiability));
+        const { quantity: tradedQuantity, amountUsd } = parseTrade(event, asset.isLiability);
+        const isBuy = event.side === 'buy';
+        quantity = isBuy ? quantity.plus(tradedQuantity) : quantity.minus(tradedQuantity);
+        contributionUsd = addDecimals(contributionUsd, isBuy ? amountUsd : amountUsd.negated());
+        if (event === pricedTrades[pricedTradeIndex]) pricedTradeIndex++;
       }
     }
     if (prices[priceIndex]?.date === date) priceIndex++;
 
-    const price = getPriceValue(holding, rates, date);
+    const price = getPrice(date);
     const openingValue = openingQuantity.times(price);
     const closingValue = quantity === openingQuantity ? openingValue : quantity.times(price);
     changes.push({

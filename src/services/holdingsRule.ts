@@ -21,3 +21,16 @@ export function findHoldingsViolation(
   }
   return null;
 }
+
+/** Checks every asset that changed, since an edit can also move a trade or split out of one. */
+export function findAnyHoldingsViolation(
+  previous: Portfolio,
+  next: Portfolio,
+): HoldingsFailure | null {
+  for (const [assetId, holding] of next.holdings) {
+    const isChanged = holding !== previous.holdings.get(assetId);
+    const violation = isChanged && findHoldingsViolation(previous, next, assetId);
+    if (violation) return violation;
+  }
+  return null;
+}

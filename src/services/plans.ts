@@ -66,7 +66,8 @@ export function setPlanPaused(
   return changePlan(context, planId, (plan, { today }) => ({
     ...plan,
     isPaused,
-    dueFromDate: isPaused ? plan.dueFromDate : getLaterDate(plan.dueFromDate, today),
+    dueFromDate:
+      plan.isPaused && !isPaused ? getLaterDate(plan.dueFromDate, today) : plan.dueFromDate,
   }));
 }
 

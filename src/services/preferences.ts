@@ -21,8 +21,14 @@ const preferencesSchema = z.object({
 /** Flags of this device, kept outside the database. */
 export type Preferences = z.infer<typeof preferencesSchema>;
 
+/** Text that is not a JSON object gives the defaults, so that it cannot lock the user out. */
 export async function readPreferences(keyValueStore: KeyValueStore): Promise<Preferences> {
-  return preferencesSchema.parse(JSON.parse((await keyValueStore.getItem(STORAGE_KEY)) ?? '{}'));
+  const text = await keyValueStore.getItem(STORAGE_KEY);
+  try {
+    return preferencesSchema.parse(JSON.parse(text ?? '{}'));
+  } catch {
+    return preferencesSchema.parse({});
+  }
 }
 
 export function savePreferences(

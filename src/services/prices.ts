@@ -27,9 +27,11 @@ export function savePrices(
     if (!fxRates.ok) return fxRates;
 
     // Of two versions of one record in a list, the later one is kept.
-    const replacedKey = changes.replaced ? getRecordKey(changes.replaced) : '';
-    const replacedPrice = records.prices.get(replacedKey);
-    const replacedRate = records.fxRates.get(replacedKey);
+    const { replaced } = changes;
+    const replacedPrice =
+      replaced && 'assetId' in replaced && records.prices.get(getRecordKey(replaced));
+    const replacedRate =
+      replaced && 'currency' in replaced && records.fxRates.get(getRecordKey(replaced));
     if (replacedPrice) prices.value.unshift(markDeleted(replacedPrice, base.now));
     if (replacedRate) fxRates.value.unshift(markDeleted(replacedRate, base.now));
     return succeed({ records: { prices: prices.value, fxRates: fxRates.value } });

@@ -1,6 +1,7 @@
 import { getEarlierDate, toLocalDate } from '../domain/dates';
 import { deriveQuotient } from '../domain/decimal';
 import { USD } from '../domain/currencies';
+import { positiveDecimalSchema } from '../domain/fieldSchemas';
 import { DAILY_REFRESH_LIMITS } from '../domain/limits';
 import { findValuationRate } from '../domain/rates';
 import type { Asset, PriceRecord } from '../domain/records';
@@ -48,10 +49,14 @@ function fetchQuote(priceFeed: PriceFeed, { feedId }: Asset): Promise<Quote | nu
 /** Converts a quote to the asset's currency. Returns null for one that is not a valid price. */
 function draftQuotedPrice(
   base: MutationBase,
-  asset: Asset,
+  { id, feedId }: Asset,
   quote: Quote | null,
 ): PriceRecord | null {
-  if (!quote || !(Number(quote.price) > 0) || Number.isNaN(Date.parse(quote.asOf))) return null;
+  // The asset may have been edited, deleted or replaced by an import while the feed answered.
+  const asset = base.portfolio.holdings.get(id)?.asset;
+  if (asset?.priceMode !== 'feed' || asset.feedId !== feedId) return null;
+  const isValid = quote && positiveDecimalSchema.safeParse(quote.price).success;
+  if (!isValid || Number.isNaN(Date.parse(quote.asOf))) return null;
   const date = getEarlierDate(toLocalDate(new Date(quote.asOf)), base.today);
   const rate = findValuationRate(base.portfolio.rates, asset.currency, date);
   if (!rate) return null;

@@ -1,6 +1,6 @@
 import { fail, succeed, type Result } from '../domain/result';
 import type { Failure } from './failures';
-import { findHoldingsViolation } from './holdingsRule';
+import { findAnyHoldingsViolation } from './holdingsRule';
 import { runMutation } from './mutation';
 import { draftRecord, type RecordInput } from './recordDrafts';
 import type { ServiceContext } from './ServiceContext';
@@ -19,7 +19,7 @@ export function saveSplit(
     if (!split.ok) return split;
     return succeed({
       records: { splits: [split.value] },
-      findViolation: next => findHoldingsViolation(base.portfolio, next, input.assetId),
+      findViolation: next => findAnyHoldingsViolation(base.portfolio, next),
     });
   });
 }

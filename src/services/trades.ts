@@ -3,7 +3,7 @@ import { countTrades } from '../domain/portfolio';
 import { markDeleted } from '../domain/records';
 import { fail, succeed, type Result } from '../domain/result';
 import type { Failure } from './failures';
-import { findHoldingsViolation } from './holdingsRule';
+import { findAnyHoldingsViolation } from './holdingsRule';
 import { runMutation } from './mutation';
 import { draftRecords, type RecordInput } from './recordDrafts';
 import type { ServiceContext } from './ServiceContext';
@@ -33,8 +33,7 @@ export function saveTrades(
     const onlyAddsBuys = added.filter(({ side }) => side === 'buy').length === inputs.length;
     return succeed({
       records: { trades: trades.value },
-      findViolation: next =>
-        onlyAddsBuys ? null : findHoldingsViolation(portfolio, next, assetId),
+      findViolation: next => (onlyAddsBuys ? null : findAnyHoldingsViolation(portfolio, next)),
     });
   });
 }
@@ -57,7 +56,7 @@ export function deleteLedgerEvent(
     if (!record) return fail({ code: 'notFound' });
     return succeed({
       records: { [kind]: [markDeleted(record, now)] },
-      findViolation: next => findHoldingsViolation(portfolio, next, record.assetId),
+      findViolation: next => findAnyHoldingsViolation(portfolio, next),
     });
   });
 }

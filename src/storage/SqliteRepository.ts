@@ -21,29 +21,39 @@ function getReadExpression(property: string, type: ColumnType): string {
   return type === 'json' ? `json(${column})` : column;
 }
 
-function getWriteExpression(property: string, type: ColumnType): string {
-  return `value ${type === 'json' ? '->' : '->>'} '$.${property}'`;
-}
-
-function createRowStatements(sql: string, rows: readonly object[] = []): SqlStatement[] {
+/** Binds each row as an array of the values of `properties`, which `selectValues` reads back. */
+function createRowStatements(
+  sql: string,
+  properties: readonly string[],
+  rows: readonly object[] = [],
+): SqlStatement[] {
+  const toValues = (row: object) => properties.map(name => (row as Record<string, unknown>)[name]);
   return chunk(rows, ROWS_PER_STATEMENT).map(batch => ({
     sql,
-    parameters: [JSON.stringify(batch)],
+    parameters: [JSON.stringify(batch.map(toValues))],
   }));
+}
+
+function selectValues(table: TableName, properties: readonly string[]): string {
+  const types: Record<string, ColumnType> = TABLES[table].columns;
+  const values = properties.map(
+    (property, index) => `value ${types[property] === 'json' ? '->' : '->>'} '$[${index}]'`,
+  );
+  return `SELECT ${values.join()} FROM json_each(?)`;
 }
 
 function createStatements({ table, clear, remove, upsert }: TableWrite): SqlStatement[] {
   const tableName = toSqlName(table);
-  const columns = listColumns(table);
   const key: readonly string[] = TABLES[table].key;
-  const removeSql = `DELETE FROM ${tableName} WHERE (${key.map(toSqlName).join()}) IN
-    (SELECT ${key.map(property => getWriteExpression(property, 'text')).join()} FROM json_each(?))`;
-  const upsertSql = `REPLACE INTO ${tableName} (${columns.map(([property]) => toSqlName(property)).join()})
-    SELECT ${columns.map(([property, type]) => getWriteExpression(property, type)).join()} FROM json_each(?)`;
+  const properties = Object.keys(TABLES[table].columns);
+  const removeSql = `DELETE FROM ${tableName} WHERE (${key.map(toSqlName).join()})
+    IN (${selectValues(table, key)})`;
+  const upsertSql = `REPLACE INTO ${tableName} (${properties.map(toSqlName).join()})
+    ${selectValues(table, properties)}`;
   return [
     ...(clear ? [{ sql: `DELETE FROM ${tableName}` }] : []),
-    ...createRowStatements(removeSql, remove),
-    ...createRowStatements(upsertSql, upsert),
+    ...createRowStatements(removeSql, key, remove),
+    ...createRowStatements(upsertSql, properties, upsert),
   ];
 }
 

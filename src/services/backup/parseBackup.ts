@@ -40,10 +40,9 @@ const envelopeSchema = z.object({
 });
 
 /** A total is a product of several inputs, so it has a sign and more digits than any of them. */
-const totalSchema = z.union([
-  z.string().regex(/^-?\d{1,80}(\.\d{1,500})?$/, 'notNumber'),
-  z.number().transform(total => new Decimal(String(total)).toFixed()),
-]);
+const totalSchema = z
+  .union([z.string(), z.number().transform(total => new Decimal(String(total)).toFixed())])
+  .refine(total => /^-?\d{1,200}(\.\d{1,500})?$/.test(total), 'notNumber');
 const snapshotSchema = z.object({
   date: anyDateSchema,
   totalValueUsd: totalSchema,
@@ -114,7 +113,8 @@ function readLastPrices(
     if (!lastPrice) continue;
     if (!lastPriceAt) return rejectRow('assets', index, 'lastPriceAt', 'required');
     const date = toLocalDate(new Date(lastPriceAt));
-    if (lastPriceAt < MIN_DATE) return rejectRow('assets', index, 'lastPriceAt', 'dateTooEarly');
+    if (lastPriceAt < MIN_DATE || date < MIN_DATE)
+      return rejectRow('assets', index, 'lastPriceAt', 'dateTooEarly');
     if (date > addDays(today, MAX_FILE_DAYS_AHEAD))
       return rejectRow('assets', index, 'lastPriceAt', 'dateInFuture');
     prices.push({
