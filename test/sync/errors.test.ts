@@ -53,6 +53,19 @@ test.each([
   expect(getQuantities(device)).toEqual({ trade: '1' });
 });
 
+test.each([
+  ['available', 'upToDate'],
+  ['offline', 'offline'],
+  ['noAccount', 'notSignedIn'],
+  ['quotaExceeded', 'quotaExceeded'],
+  ['failure', 'failed'],
+])('the mode %s shows %s', async (mode, phase) => {
+  const device = await openDevice({ records: createBaseRecords() });
+  device.syncStore.mode = mode;
+  await enableSync(device);
+  expect(getPhase(device)).toBe(phase);
+});
+
 test('without a connection no request is made', async () => {
   const device = await openDevice();
   device.context.dependencies.network.isConnected = false;

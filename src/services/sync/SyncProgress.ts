@@ -4,6 +4,7 @@ import type { SyncResult, SyncStore } from '../../platform/SyncStore';
 import type { SyncEntry } from '../../storage/tables';
 import { runMutation, type Mutation, type MutationBase } from '../mutation';
 import type { ServiceContext } from '../ServiceContext';
+import { isSameEntry } from './syncEntries';
 import { SyncCancelledError, SyncFailedError } from './syncErrors';
 import { canSync, SYNC_PROGRESS_RESET, type SyncSettings } from './syncSettings';
 
@@ -108,13 +109,15 @@ export class SyncProgress {
     return response.value;
   }
 
-  /** Commits records, settings and entries in one transaction. */
+  /** Commits records, settings and the entries that differ in one transaction. */
   async commit(createChange: (base: MutationBase) => ProgressChange): Promise<void> {
     let upsert: readonly SyncEntry[] = [];
     let remove: readonly SyncEntry[] = [];
     await this.mutate(base => {
       const { records, settings, entries = [], removedEntries = [] } = createChange(base);
-      upsert = entries.map(entry => this.limitSystemFields(entry));
+      upsert = entries
+        .map(entry => this.limitSystemFields(entry))
+        .filter(entry => !isSameEntry(entry, this.getEntry(entry.recordName)));
       remove = removedEntries;
       return { records, settings, writes: [{ table: 'syncEntries', remove, upsert }] };
     });

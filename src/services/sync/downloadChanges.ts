@@ -1,4 +1,3 @@
-import isEqual from 'lodash-es/isEqual';
 import type { SyncPage } from '../../platform/SyncStore';
 import { createReceivedEntry } from './syncEntries';
 import type { SyncProgress } from './SyncProgress';
@@ -6,9 +5,7 @@ import type { SyncProgress } from './SyncProgress';
 function commitPage(progress: SyncProgress, page: SyncPage): Promise<void> {
   return progress.commit(({ portfolio }) => ({
     settings: { syncChangeToken: page.changeToken },
-    entries: page.records
-      .map(remote => createReceivedEntry(remote, portfolio.records))
-      .filter(entry => !isEqual(entry, progress.getEntry(entry.recordName))),
+    entries: page.records.map(remote => createReceivedEntry(remote, portfolio.records)),
     // The app only flags deletions. A record removed by other means is uploaded again.
     removedEntries: page.deletedRecordNames.flatMap(name => progress.getEntry(name) ?? []),
   }));

@@ -43,14 +43,14 @@ function findSurplusTrades(winners: readonly Winner[], records: RecordMaps): Set
   return new Set(added.slice(Math.max(0, MAX_TRADE_COUNT - keptCount)));
 }
 
-/** Decides each download against the local record, and returns only what has to be written. */
+/** Returns the downloads that win against the local records, and the new entry of each download. */
 function resolveDownloads(
   downloads: readonly Download[],
   records: RecordMaps,
 ): { records: RecordLists; entries: SyncEntry[] } {
   const entries: SyncEntry[] = [];
   const skipDownload = ({ entry, payload }: Download, reason: SkipReason) => {
-    if (entry.skipReason !== reason) entries.push(createUnmergedEntry(entry, payload, reason));
+    entries.push(createUnmergedEntry(entry, payload, reason));
   };
 
   const winners: Winner[] = [];

@@ -43,6 +43,14 @@ export function createReceivedEntry(remote: SyncRecord, records: RecordMaps): Sy
     : createUnmergedEntry(remote, remote.payload, 'staged');
 }
 
+export function isSameEntry(entry: SyncEntry, stored: SyncEntry | undefined): boolean {
+  return (
+    entry.version === stored?.version &&
+    entry.systemFields === stored.systemFields &&
+    entry.skipReason === stored.skipReason
+  );
+}
+
 /** Every local change moves `updatedAt` forward or clears the entries, so it identifies a version. */
 export function isPending(record: UserRecord, entry: SyncEntry | undefined): boolean {
   return !entry || (entry.skipReason === null && entry.version !== getUpdatedAt(record));

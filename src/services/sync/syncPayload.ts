@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { addDays } from '../../domain/dates';
-import { MAX_FILE_DAYS_AHEAD } from '../../domain/limits';
+import { MAX_DATE, MAX_FILE_DAYS_AHEAD } from '../../domain/limits';
 import { getRecordSchemas } from '../../domain/recordSchemas';
 import { getRecordKey, RECORD_KINDS, type RecordKind, type UserRecord } from '../../domain/records';
 import { fail, succeed, type Result } from '../../domain/result';
@@ -11,8 +11,6 @@ export type DecodedRecord = Result<
   RecordAddress & { record: UserRecord },
   'invalid' | 'newerFormat'
 >;
-
-const LAST_DATE = '9999-12-31';
 
 const envelopeSchema = z.object({ schemaVersion: z.number(), record: z.unknown().optional() });
 
@@ -52,8 +50,8 @@ export function createPayloadDecoder(
   today: string,
 ): (recordName: string, payload: string) => DecodedRecord {
   const liveSchemas = getRecordSchemas(addDays(today, MAX_FILE_DAYS_AHEAD));
-  // A deleted record counts nowhere, so its date has no upper limit.
-  const deletedSchemas = getRecordSchemas(LAST_DATE);
+  // A deleted record counts nowhere, so it may be dated further ahead.
+  const deletedSchemas = getRecordSchemas(MAX_DATE);
 
   return (recordName, payload) => {
     const envelope = parseEnvelope(payload);

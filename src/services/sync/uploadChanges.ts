@@ -2,6 +2,7 @@ import { RECORD_KINDS, type RecordMaps, type UserRecord } from '../../domain/rec
 import type { SyncError, SyncRecord, SyncResult } from '../../platform/SyncStore';
 import type { SyncEntry } from '../../storage/tables';
 import { getToday } from '../ServiceContext';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 import { compareVersions } from './compareVersions';
 import { createMergedEntry, createReceivedEntry, isPending } from './syncEntries';
 import { SyncFailedError } from './syncErrors';
@@ -11,6 +12,7 @@ import { verifyAccount } from './verifyAccount';
 
 const BATCH_SIZE = 200;
 const MAX_RESEND_COUNT = 3;
+const RECORDS_PER_SCAN_STEP = 10_000;
 
 type Upload = {
   recordName: string;
@@ -20,20 +22,22 @@ type Upload = {
 };
 type UploadOutcome = { entry: SyncEntry } | { resend: Upload } | { error: SyncError };
 
-function listPendingUploads(progress: SyncProgress, records: RecordMaps): Upload[] {
+async function listPendingUploads(progress: SyncProgress, records: RecordMaps): Promise<Upload[]> {
   const uploads: Upload[] = [];
+  let scannedCount = 0;
   for (const kind of RECORD_KINDS) {
-    records[kind].forEach((record: UserRecord, key: string) => {
+    for (const [key, record] of records[kind]) {
+      if (++scannedCount % RECORDS_PER_SCAN_STEP === 0) await yieldToEventLoop();
       const recordName = getRecordName(kind, key);
       const entry = progress.getEntry(recordName);
-      if (!isPending(record, entry)) return;
+      if (!isPending(record, entry)) continue;
       uploads.push({
         recordName,
         record,
         systemFields: entry?.systemFields ?? null,
         resendCount: 0,
       });
-    });
+    }
   }
   return uploads;
 }
@@ -80,7 +84,7 @@ function isRecordError({ code }: SyncError): boolean {
 
 /** Saves the pending ones of `records` in batches, and commits the result of each batch. */
 export async function uploadChanges(progress: SyncProgress, records: RecordMaps): Promise<void> {
-  const queue = listPendingUploads(progress, records);
+  const queue = await listPendingUploads(progress, records);
   let batchSize = BATCH_SIZE;
   let recordError: SyncError | undefined;
 
