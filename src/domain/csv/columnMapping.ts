@@ -21,8 +21,8 @@ const FIELD_SYNONYMS = Object.entries(COLUMN_SYNONYMS).map(
 const UNIT_DEPENDENT_KEYS = listLookupKeys(UNIT_DEPENDENT_SYNONYMS);
 const VALUE_KEYS = listLookupKeys(VALUE_SYNONYMS);
 const DESCRIPTION_KEYS = listLookupKeys(DESCRIPTION_SYNONYMS);
-const KNOWN_KEYS = new Set([...FIELD_SYNONYMS.flatMap(([, keys]) => keys), 'amount']);
-const IGNORED_HEADER_WORDS = /^(utc|gmt|jst|in|per|株|股|税込)$/i;
+const KNOWN_KEYS = new Set(FIELD_SYNONYMS.flatMap(([, keys]) => keys));
+const IGNORED_HEADER_WORDS = /^(utc|gmt|jst|株|股|税込)$/i;
 
 export function parseHeader(text: string): ParsedHeader {
   const header = text.slice(0, MAX_HEADER_LENGTH).normalize('NFKC');
@@ -34,19 +34,16 @@ export function parseHeader(text: string): ParsedHeader {
   const units = words.filter(isKnownUnit);
   // In `BTC price (EUR)` the currency is the unit.
   const unitText = units.find(word => readUnit(word)?.isCurrency !== false) ?? units[0] ?? '';
-  return {
-    key,
-    label: toLookupKey(words.filter(word => !units.includes(word)).join('')),
-    unitText,
-  };
+  const label = words.filter(word => !units.includes(word)).join(' ');
+  return { key, label: toLookupKey(label.replace(/ (in|per)$/i, '')), unitText };
 }
 
+/** A cell that holds only a unit does not count, because data rows have such cells too. */
 export function countKnownHeaders(cells: readonly string[]): number {
-  const headers = cells.filter(cell => cell !== '').map(parseHeader);
-  return headers.filter(
-    ({ label, unitText }) =>
-      KNOWN_KEYS.has(label) || (unitText !== '' && UNIT_DEPENDENT_KEYS.includes(label)),
-  ).length;
+  return cells
+    .map(parseHeader)
+    .filter(({ label }) => KNOWN_KEYS.has(label) || (label && UNIT_DEPENDENT_KEYS.includes(label)))
+    .length;
 }
 
 /** Gives `field` to one column, and takes it from the column that had it unless it is `fee`. */
@@ -104,16 +101,30 @@ function mapByName(headers: readonly ParsedHeader[]): Mapping {
   // A bare `Amount` is whichever of the two the file lacks; with neither, the user decides.
   if (mapping.includes('quantity')) claimColumn('total', ['amount'], isNotCoin);
   else if (mapping.includes('total')) claimColumn('quantity', ['amount']);
+
+  // With no price to check it against, a `Total` beside another sum of money may be a running total.
+  const totalIndex = mapping.indexOf('total');
+  const hasOtherSum = headers.some(
+    ({ label }, index) =>
+      !mapping[index] &&
+      (isMoney[index] ? ['', 'amount'].includes(label) : label === 'amount' && !isCoin[index]),
+  );
+  if (hasOtherSum && headers[totalIndex]?.label === 'total' && !mapping.includes('price'))
+    mapping[totalIndex] = null;
   return mapping;
 }
 
 /** Prefers a column that holds side words over one that is only named like a side, as `Type` is. */
 function findSideColumn(mapping: Mapping, sample: readonly CsvRow[]): number {
   const namedIndex = mapping.indexOf('side');
-  const countSideWords = (index: number) =>
-    sample.filter(({ cells }) => readSideWord(cells[index] ?? '')).length;
-  if (namedIndex >= 0 && countSideWords(namedIndex) > 0) return namedIndex;
-  const index = mapping.findIndex((field, column) => !field && countSideWords(column) > 0);
+  function holdsSideWords(index: number): boolean {
+    const texts = sample.flatMap(({ cells }) => cells[index] || []);
+    const sideWords = texts.filter(readSideWord);
+    // A `B` or an `S` among other values may be any code.
+    return sideWords.some(word => !/^[bs]$/i.test(word) || sideWords.length === texts.length);
+  }
+  if (namedIndex >= 0 && holdsSideWords(namedIndex)) return namedIndex;
+  const index = mapping.findIndex((field, column) => !field && holdsSideWords(column));
   return index >= 0 ? index : namedIndex;
 }
 

@@ -41,10 +41,10 @@ export const COLUMN_SYNONYMS: Record<CsvField, string> = {
   subtotal: `subtotal, gross amount, gross, principal amount, quote amount, trade money, notional,
     kurswert, 約定金額, 約定代金, 成交金额, 成交金額`,
   total: `total (inclusive of fees and/or spread), total (inclusive of fees), net amount, net total,
-    total, total amount, total cost, total paid, total spent, total price, amount paid, amount spent,
-    amount invested, amount per period, paid, spent, invested, cost, proceeds, waarde (netto), gesamt,
-    gesamtbetrag, betrag, summe, totaal, bedrag, montant, importe, importo, totale, 受渡金額, 購入金額,
-    支払金額, 購入額, 投資額, 合計, 金額, 发生金额, 买入金额, 总额, 總額, 总金额, 金额`,
+    amount paid, amount spent, amount invested, amount per period, paid, spent, invested, total,
+    total amount, total cost, total paid, total spent, total price, cost, proceeds, waarde (netto),
+    gesamtbetrag, betrag, gesamt, summe, bedrag, totaal, montant, importe, importo, totale, 受渡金額,
+    購入金額, 支払金額, 購入額, 投資額, 金額, 合計, 发生金额, 买入金额, 金额, 总额, 總額, 总金额`,
   fee: `fee, fees, commission, commissions, comm, fees & comm, comm/fee, commissions and fees,
     commission fees, ib commission, fees and/or spread, trading fee, trading fees, fee amount,
     fee paid, fees paid, transaction fee, transaction fees, transaction costs,
@@ -73,9 +73,12 @@ export const COLUMN_SYNONYMS: Record<CsvField, string> = {
   splitDenominator: 'split denominator',
 };
 
-/** Beside a coin, as in `BTC bought`, these name a quantity; beside a currency, a total. */
-export const UNIT_DEPENDENT_SYNONYMS = `, amount, total, bought, purchased, received, amount bought,
-  stacked, betrag, gekauft, gekocht, 購入量, 数量, 买入`;
+/**
+ * Beside a coin, as in `BTC bought`, these name a quantity; beside a currency, a total. The empty
+ * entry is a header that holds only the unit.
+ */
+export const UNIT_DEPENDENT_SYNONYMS = `bought, purchased, received, amount bought, stacked, gekauft,
+  gekocht, 購入量, 买入, amount, betrag, , total`;
 
 /** These name the total only in a file without prices; beside a price they may be a current value. */
 export const VALUE_SYNONYMS = 'value, wert, waarde, valeur, valor, cost basis';

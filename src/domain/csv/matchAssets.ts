@@ -135,7 +135,8 @@ export function matchAssets(
     return {
       ...changeClass(kind, chosenClass ?? kind.assetClass),
       key,
-      name,
+      // A file without assets has no name of its own for the one that the user chose.
+      name: match && name === match.id ? match.name : name,
       symbol: symbol || null,
       currency: group.currency,
       match: match ?? null,

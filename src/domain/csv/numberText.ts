@@ -43,6 +43,18 @@ function readDigits(digits: string, exponent: string | undefined, style: NumberS
   return shiftDecimal(decimal, Number(exponent ?? 0));
 }
 
+function normalizeNumberText(text: string): string {
+  if (/^[\d$,.()-]*[\d)]$/.test(text)) return text;
+  return (
+    text
+      .normalize('NFKC')
+      .replace(/[−–]/g, '-')
+      .replaceAll('’', "'")
+      // Removes the point of `kr.` and the dash that stands for zero cents in `100,-`.
+      .replace(/\b(kr|fr)\.|[.,]--?(?=\D*$)/gi, '$1')
+  );
+}
+
 /** Reads signs, parentheses, units, grouping and exponents. Returns null for other text. */
 export function parseNumberText(text: string): NumberText | null {
   if (text.length > MAX_TEXT_LENGTH) return null;
@@ -51,14 +63,7 @@ export function parseNumberText(text: string): NumberText | null {
     const decimalComma = text.includes('.') ? null : decimal;
     return { decimalPoint: decimal, decimalComma, isNegative: false, unitText: '' };
   }
-  const match = DECORATED_NUMBER.exec(
-    text
-      .normalize('NFKC')
-      .replace(/[−–]/g, '-')
-      .replaceAll('’', "'")
-      // Removes the point of `kr.` and the dash that stands for zero cents in `100,-`.
-      .replace(/\b(kr|fr)\.|[.,]--?(?=\D*$)/gi, '$1'),
-  );
+  const match = DECORATED_NUMBER.exec(normalizeNumberText(text));
   if (!match) return null;
   const [, prefix = '', digits = '', exponent, suffix = ''] = match;
   const decimalPoint = readDigits(digits, exponent, 'decimalPoint');

@@ -53,7 +53,8 @@ export function createCoinAsset(text: string): SourceAsset {
 /** For a file without an asset column: the coin in a header or a quantity, else the user's choice. */
 function readImpliedAsset(reader: CellReader, row: CsvRow): SourceAsset {
   const choice = reader.choices.defaultAsset;
-  if (choice && 'assetId' in choice) return createSourceAsset({ ...choice, name: '?' }, null);
+  if (choice && 'assetId' in choice)
+    return createSourceAsset({ ...choice, name: choice.assetId }, null);
   if (choice) {
     const { assetClass } = choice;
     const customType = assetClass === 'custom' ? 'other' : null;

@@ -40,10 +40,13 @@ function removeFee(total: string, fee: string, side: TradeSide): string {
   return (side === 'buy' ? new Decimal(total).minus(fee) : new Decimal(total).plus(fee)).toFixed();
 }
 
+function namesAsset(unitText: string, asset: SourceAsset): boolean {
+  return unitText !== '' && normalizeSymbol(unitText) === asset.symbol;
+}
+
 function readQuantity({ reader, row, asset }: RowContext, amount: Amount): RowResult<string> {
   const { value, unitText } = amount;
-  if (!unitText || COUNT_WORDS.test(unitText) || normalizeSymbol(unitText) === asset.symbol)
-    return succeed(value);
+  if (!unitText || COUNT_WORDS.test(unitText) || namesAsset(unitText, asset)) return succeed(value);
   const unit = reader.parseCached(readUnit, unitText);
   const isAssetUnit = unit?.code === asset.symbol || reader.choices.defaultAsset !== undefined;
   return unit && !unit.isCurrency && isAssetUnit
@@ -89,7 +92,10 @@ function readFees(context: RowContext, rowUnit: Unit): RowResult<Money[]> {
     const amount = reader.readAmount(row, 'fee', asset.symbol, columnIndex);
     if (!amount.ok) return amount;
     if (!amount.value || !isAboveZero(amount.value.value)) continue;
-    const fee = toMoney(context, 'fee', amount.value, rowUnit);
+    const { value, unitText } = amount.value;
+    const fee = namesAsset(unitText, asset)
+      ? succeed({ value, code: asset.symbol })
+      : toMoney(context, 'fee', amount.value, rowUnit);
     if (!fee.ok) return fee;
     fees.push(fee.value);
   }
@@ -135,8 +141,8 @@ function readPrices(context: RowContext, amounts: RowAmounts) {
     const amount = amounts[field];
     if (!amount) return [];
     // `BTC Price` names the asset, not the unit.
-    const namesAsset = field === 'price' && normalizeSymbol(amount.unitText) === asset.symbol;
-    return [{ field, amount: namesAsset ? { ...amount, unitText: '' } : amount }];
+    const isUnitless = field === 'price' && namesAsset(amount.unitText, asset);
+    return [{ field, amount: isUnitless ? { ...amount, unitText: '' } : amount }];
   });
   const rowUnit = findRowUnit(
     context,
@@ -183,7 +189,7 @@ export function readTradeTerms(context: RowContext, amounts: RowAmounts): RowRes
   if (!fees.ok) return fees;
   const sumFees = (code: string) => sumValues(fees.value.filter(fee => fee.code === code));
   let fee = sumFees(currency);
-  const convertedCodes = [currency, asset.symbol];
+  const convertedCodes = [currency];
 
   const statedGross = subtotal?.code === currency ? subtotal.value : undefined;
   const localTotal = total?.code === currency ? total : undefined;
@@ -216,8 +222,8 @@ export function readTradeTerms(context: RowContext, amounts: RowAmounts): RowRes
     fee = new Decimal(deriveQuotient(scaledFee, accountGross)).plus(fee).toFixed();
     convertedCodes.push(total.code);
   }
-  const foreignFees = fees.value.filter(({ code }) => !convertedCodes.includes(code));
-  const coinFee =
-    asset.symbol === currency || asset.symbol === total?.code ? '0' : sumFees(asset.symbol);
+  const otherFees = fees.value.filter(({ code }) => !convertedCodes.includes(code));
+  const foreignFees = otherFees.filter(({ code }) => code !== asset.symbol);
+  const coinFee = sumValues(otherFees.filter(({ code }) => code === asset.symbol));
   return succeed(applyCoinFee({ quantity, unitPrice, fee, currency, foreignFees }, coinFee, side));
 }

@@ -46,7 +46,7 @@ export function getCoinName(symbol: string): string | undefined {
 }
 
 export function normalizeSymbol(text: string): string {
-  const symbol = text.toUpperCase();
+  const symbol = text.normalize('NFKC').toUpperCase();
   return COIN_ALIASES.get(symbol) ?? symbol;
 }
 
@@ -59,13 +59,14 @@ export function splitSymbolAndName(text: string): [string, string] {
 /** Reads a currency's code or sign, or a coin's symbol. Dollar stablecoins count as USD. */
 export function readUnit(text: string): Unit | null {
   const [label] = splitSymbolAndName(text);
-  const code = normalizeSymbol(label);
+  const code = normalizeSymbol(label).replace(/\.$/, '');
   // `GBp` differs from `GBP` only in letter case.
   if (label === 'GBp' || label === 'p' || code === 'GBX' || code === 'PENCE')
     return { code: 'GBP', exponent: -2, isCurrency: true };
   if (/^(SATS?|SATOSHIS?)$/.test(code)) return { code: 'BTC', exponent: -8, isCurrency: false };
   const currency = CURRENCY_ALIASES.get(code) ?? code;
   if (isCurrencyCode(currency)) return { code: currency, exponent: 0, isCurrency: true };
+  if (SHARED_SIGNS.has(code)) return null;
   return /^\d{0,7}[A-Z]{2}[A-Z\d]{0,8}$/.test(code)
     ? { code, exponent: 0, isCurrency: false }
     : null;
@@ -74,11 +75,7 @@ export function readUnit(text: string): Unit | null {
 /** Tests whether `text` is a currency, a shared sign or a well-known coin. */
 export function isKnownUnit(text: string): boolean {
   const unit = readUnit(text);
-  return SHARED_SIGNS.has(text.toUpperCase()) || (unit !== null && isKnownCode(unit));
-}
-
-function isKnownCode(unit: Unit): boolean {
-  return unit.isCurrency || COIN_NAMES.has(unit.code);
+  return unit ? unit.isCurrency || COIN_NAMES.has(unit.code) : SHARED_SIGNS.has(text.toUpperCase());
 }
 
 /** Splits `XBT/USD`, `BTC-USD`, `BTCUSDT` or `XXBTZEUR` into the asset and the unit of its price. */
