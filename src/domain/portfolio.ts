@@ -1,3 +1,4 @@
+import { USD } from './currencies';
 import { listDailyTotals } from './dailyTotals';
 import { addDays, getEarlierDate, getLaterDate } from './dates';
 import { buildHolding, restoreHolding, type AssetRecords, type Holding } from './holding';
@@ -56,6 +57,14 @@ export function countTrades(portfolio: Portfolio): number {
   );
 }
 
+/** Lists those of `holdings` that `otherHoldings` lacks or holds in another version. */
+export function listChangedHoldings(
+  holdings: Portfolio['holdings'],
+  otherHoldings: Portfolio['holdings'],
+): Holding[] {
+  return [...holdings.values()].filter(holding => holding !== otherHoldings.get(holding.asset.id));
+}
+
 function mergeRecords(records: RecordMaps, changes: Partial<RecordLists>): RecordMaps {
   return mapRecordKinds<RecordMaps>(kind => {
     if (!changes[kind]?.length) return records[kind];
@@ -108,6 +117,24 @@ function updateHoldings(
   return holdings;
 }
 
+/** Keeps the rate history unless a rate record or a holding with a trade outside USD changed. */
+function updateRates(
+  previous: Portfolio,
+  records: RecordMaps,
+  holdings: Portfolio['holdings'],
+): RateHistory {
+  const changedHoldings = [
+    ...listChangedHoldings(previous.holdings, holdings),
+    ...listChangedHoldings(holdings, previous.holdings),
+  ];
+  const isUnaffected =
+    records.fxRates === previous.records.fxRates &&
+    changedHoldings.every(({ trades }) => trades.every(trade => trade.currency === USD));
+  return isUnaffected
+    ? previous.rates
+    : buildRateHistory(holdings.values(), records.fxRates.values());
+}
+
 function updateSnapshots(
   previous: Portfolio,
   next: Omit<Portfolio, 'snapshots'>,
@@ -158,7 +185,7 @@ export function updatePortfolio(
     return previous;
   const records = mergeRecords(previous.records, changes);
   const holdings = updateHoldings(previous, records, changes);
-  const rates = buildRateHistory(holdings.values(), records.fxRates.values());
+  const rates = updateRates(previous, records, holdings);
   const next = { today, records, holdings, rates };
   return { ...next, snapshots: updateSnapshots(previous, next, importedSnapshots) };
 }

@@ -10,6 +10,8 @@ const MAX_LOG_RATE = 700;
 const TOTAL_LOSS_RATE = -0.999999;
 const FIRST_SCAN_STEP = 0.01;
 const SCAN_STEP_GROWTH = 1.06;
+/** A scan stops just short of a known root, so that it does not bisect that root again. */
+const KNOWN_ROOT_MARGIN = 1 - 1e-9;
 
 /**
  * Returns the net present value and its derivative in `logRate`. Discounting to the first flow for
@@ -41,15 +43,16 @@ function solveByNewton(flows: readonly CashFlow[]): number | null {
   return null;
 }
 
-function solveByBisection(flows: readonly CashFlow[], start: number, end: number): number {
-  const startSign = Math.sign(evaluateNpv(flows, start).npv);
+/** Returns the point between `start` and `end` at which `getValue` changes sign. */
+function solveByBisection(getValue: (x: number) => number, start: number, end: number): number {
+  const startSign = Math.sign(getValue(start));
   for (
     let iteration = 0;
     iteration < MAX_BISECTION_ITERATIONS && Math.abs(end - start) > TOLERANCE;
     iteration++
   ) {
     const middle = (start + end) / 2;
-    if (Math.sign(evaluateNpv(flows, middle).npv) === startSign) start = middle;
+    if (Math.sign(getValue(middle)) === startSign) start = middle;
     else end = middle;
   }
   return (start + end) / 2;
@@ -57,13 +60,26 @@ function solveByBisection(flows: readonly CashFlow[], start: number, end: number
 
 /** Scans from zero toward `limit` in growing steps, and bisects the first sign change. */
 function findFirstRoot(flows: readonly CashFlow[], limit: number): number | null {
-  const signAtZero = Math.sign(evaluateNpv(flows, 0).npv);
-  let start = 0;
+  const getNpv = (logRate: number) => evaluateNpv(flows, logRate).npv;
+  const getSlope = (logRate: number) => evaluateNpv(flows, logRate).slope;
+  const direction = Math.sign(limit);
+  // Starting just off zero gives the whole scan one reference day, so that its slopes compare.
+  let start = direction * TOLERANCE;
+  let atStart = evaluateNpv(flows, start);
+  const startSign = Math.sign(atStart.npv);
+  const isNearingZero = (slope: number) => slope * direction * startSign < 0;
   for (let step = FIRST_SCAN_STEP; start !== limit; step *= SCAN_STEP_GROWTH) {
-    const end = Math.sign(limit) * Math.min(Math.abs(start) + step, Math.abs(limit));
-    if (Math.sign(evaluateNpv(flows, end).npv) !== signAtZero)
-      return solveByBisection(flows, start, end);
+    const end = direction * Math.min(Math.abs(start) + step, Math.abs(limit));
+    const atEnd = evaluateNpv(flows, end);
+    // Two roots within one step leave the same sign at both ends, with a turning point between.
+    if (isNearingZero(atStart.slope) && !isNearingZero(atEnd.slope)) {
+      const turningPoint = solveByBisection(getSlope, start, end);
+      if (Math.sign(getNpv(turningPoint)) !== startSign)
+        return solveByBisection(getNpv, start, turningPoint);
+    }
+    if (Math.sign(atEnd.npv) !== startSign) return solveByBisection(getNpv, start, end);
     start = end;
+    atStart = atEnd;
   }
   return null;
 }
@@ -106,7 +122,7 @@ export function solveXirr(cashFlows: readonly CashFlow[]): number | null {
   for (const { direction, maxRootCount } of sides) {
     const knownRootCount = nearest !== null && Math.sign(nearest) === direction ? 1 : 0;
     if (maxRootCount <= knownRootCount) continue;
-    const rateBound = nearest === null ? Infinity : getRateMagnitude(nearest);
+    const rateBound = nearest === null ? Infinity : getRateMagnitude(nearest) * KNOWN_ROOT_MARGIN;
     const limit =
       direction * Math.min(Math.abs(Math.log1p(Math.max(direction * rateBound, -1))), MAX_LOG_RATE);
     const root = findFirstRoot(flows, limit);

@@ -1,4 +1,4 @@
-import type { Portfolio } from '../domain/portfolio';
+import { listChangedHoldings, type Portfolio } from '../domain/portfolio';
 import type { HoldingsFailure } from './failures';
 
 /**
@@ -27,9 +27,8 @@ export function findAnyHoldingsViolation(
   previous: Portfolio,
   next: Portfolio,
 ): HoldingsFailure | null {
-  for (const [assetId, holding] of next.holdings) {
-    const isChanged = holding !== previous.holdings.get(assetId);
-    const violation = isChanged && findHoldingsViolation(previous, next, assetId);
+  for (const { asset } of listChangedHoldings(next.holdings, previous.holdings)) {
+    const violation = findHoldingsViolation(previous, next, asset.id);
     if (violation) return violation;
   }
   return null;

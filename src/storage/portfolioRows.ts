@@ -1,7 +1,7 @@
 import { getLastPriceFields, type Holding } from '../domain/holding';
 import type { Ledger, Lot, RealizedEntry } from '../domain/ledger';
 import { compareDates } from '../domain/ordering';
-import { restorePortfolio, type Portfolio } from '../domain/portfolio';
+import { listChangedHoldings, restorePortfolio, type Portfolio } from '../domain/portfolio';
 import { RECORD_KINDS, type RecordLists } from '../domain/records';
 import type { Repository, TableWrite } from './Repository';
 import type { PositionRow } from './tables';
@@ -81,20 +81,14 @@ function toPositionRow(holding: Holding): PositionRow {
   };
 }
 
-function listChangedHoldings(portfolio: Portfolio, other: Portfolio): Holding[] {
-  return [...portfolio.holdings.values()].filter(
-    holding => holding !== other.holdings.get(holding.asset.id),
-  );
-}
-
 /** Lists the writes that turn the stored `previous` into `next`, which has `changes` applied. */
 export function listPortfolioWrites(
   previous: Portfolio,
   next: Portfolio,
   changes: Partial<RecordLists>,
 ): TableWrite[] {
-  const replaced = listChangedHoldings(previous, next);
-  const updated = listChangedHoldings(next, previous);
+  const replaced = listChangedHoldings(previous.holdings, next.holdings);
+  const updated = listChangedHoldings(next.holdings, previous.holdings);
   const assetIds = new Set([...replaced, ...updated].map(holding => holding.asset.id));
   const ledgerWrites = [...assetIds].flatMap((assetId): TableWrite[] => {
     const before = previous.holdings.get(assetId)?.ledger;

@@ -25,3 +25,10 @@ it.each([
 ])('finds no rate for %s', (_, amounts) => {
   expect(solveYearlyFlows(...amounts)).toBeNull();
 });
+
+it('finds the nearer of two close roots that Newton steps past', () => {
+  const amounts = [-1391, -1855, -7793, 2912, 5549, 4709, -6691];
+  const days = [150, 390, 2250, 2370, 3180, 3270, 3450];
+  const flows = days.map((day, index) => ({ day, amount: amounts[index] }));
+  expect(solveXirr(flows)).toBeCloseTo(-0.3296807, 6);
+});
