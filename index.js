@@ -1,5 +1,6 @@
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { name as appName } from './app.json';
 import App from './src/app/App';
 import { billing } from './src/platform/ios/billing';
@@ -33,7 +34,11 @@ const dependencies = {
 };
 
 function Root() {
-  return createElement(App, { dependencies });
+  return createElement(
+    SafeAreaProvider,
+    { initialMetrics: initialWindowMetrics },
+    createElement(App, { dependencies }),
+  );
 }
 
 AppRegistry.registerComponent(appName, () => Root);

@@ -25,6 +25,8 @@ export class FakeBilling implements Billing {
   mode: (typeof BILLING_MODES)[number] = 'success';
   entitlement = FREE_ENTITLEMENT;
 
+  constructor(private readonly onPurchase?: () => void) {}
+
   getProduct(): Promise<Product | null> {
     if (this.mode === 'loading') return new Promise(() => undefined);
     return Promise.resolve(
@@ -35,7 +37,10 @@ export class FakeBilling implements Billing {
   purchase(): Promise<PurchaseOutcome> {
     if (this.mode === 'cancel') return Promise.resolve({ status: 'cancelled' });
     if (this.mode === 'pending') return Promise.resolve({ status: 'pending' });
-    if (this.mode === 'success') this.entitlement = PRO_ENTITLEMENT;
+    if (this.mode === 'success') {
+      this.entitlement = PRO_ENTITLEMENT;
+      this.onPurchase?.();
+    }
     return this.getEntitlement().then(entitlement => ({ status: 'purchased', entitlement }));
   }
 

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Holding } from '../../domain/holding';
+import { canAddAsset, deleteAsset } from '../../services/assets';
+import { useLocalizer } from '../../store/FormatterContext';
+import { useServiceContext } from '../../store/ServicesContext';
+import { useDialogs } from '../overlays/useDialogs';
+
+export function useAssetActions() {
+  const { t } = useLocalizer();
+  const navigation = useNavigation();
+  const context = useServiceContext();
+  const { askConfirmation, reportResult, runWithProgress } = useDialogs();
+
+  /** Opens the form, or the upgrade prompt at the free limit. */
+  function addAsset(): void {
+    if (canAddAsset(context.store.getState())) navigation.navigate('AssetForm');
+    else navigation.navigate('Upgrade', { isAtAssetLimit: true });
+  }
+
+  async function confirmAndDelete(
+    { asset, trades }: Holding,
+    onConfirmed?: () => void,
+  ): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('assets.deleteTitle', { name: asset.name }),
+      message:
+        trades.length > 0
+          ? t('assets.deleteMessage', { count: trades.length })
+          : t('assets.deleteEmptyMessage'),
+      confirmLabel: t('assets.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    onConfirmed?.();
+    reportResult(
+      await runWithProgress(t('common.recalculating'), () => deleteAsset(context, asset.id)),
+      t('assets.deleted'),
+    );
+  }
+
+  return { addAsset, confirmAndDelete };
+}

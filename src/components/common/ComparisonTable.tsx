@@ -1,0 +1,82 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, View } from 'react-native';
+import { useLocalizer } from '../../store/FormatterContext';
+import { colors, sizes, spacing, type ColorName, type TextVariant } from '../../theme';
+import RowGroup from './RowGroup';
+import ThemedText from './ThemedText';
+
+/** A boolean is drawn as a check mark or a dash. */
+type CellValue = string | boolean;
+
+type Props = {
+  leftTitle: string;
+  /** The emphasized column. */
+  rightTitle: string;
+  rows: readonly { label: string; left: CellValue; right: CellValue }[];
+};
+
+function Cell({
+  value,
+  color,
+  variant,
+}: {
+  value: CellValue;
+  color: ColorName;
+  variant: TextVariant;
+}) {
+  return (
+    <View style={styles.cell}>
+      {value === true ? (
+        <Check color={colors[color]} size={sizes.icon} />
+      ) : (
+        <ThemedText variant={variant} color={color} align="center" style={styles.cellText}>
+          {value || '–'}
+        </ThemedText>
+      )}
+    </View>
+  );
+}
+
+export default function ComparisonTable({ leftTitle, rightTitle, rows }: Props) {
+  const { t } = useLocalizer();
+  const describeCell = (value: CellValue) =>
+    typeof value === 'string' ? value : t(value ? 'common.yes' : 'common.no');
+  return (
+    <RowGroup>
+      <View aria-hidden style={[styles.row, styles.header]}>
+        <View style={styles.label} />
+        <Cell value={leftTitle} color="textSecondary" variant="caption" />
+        <Cell value={rightTitle} color="accent" variant="captionStrong" />
+      </View>
+      {rows.map(({ label, left, right }) => (
+        <View
+          key={label}
+          accessible
+          aria-label={`${label}, ${leftTitle} ${describeCell(left)}, ${rightTitle} ${describeCell(right)}`}
+          style={styles.row}
+        >
+          <ThemedText variant="detail" style={styles.label}>
+            {label}
+          </ThemedText>
+          <Cell value={left} color="textSecondary" variant="detail" />
+          <Cell value={right} color="accent" variant="detailStrong" />
+        </View>
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  header: { paddingVertical: spacing.sm },
+  label: { flex: 1.7 },
+  cell: { flex: 1, alignItems: 'center' },
+  cellText: { maxWidth: '100%' },
+});

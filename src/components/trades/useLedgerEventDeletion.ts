@@ -1,0 +1,29 @@
+import { deleteLedgerEvent } from '../../services/trades';
+import { useLocalizer } from '../../store/FormatterContext';
+import { useServiceContext } from '../../store/ServicesContext';
+import { useDialogs } from '../overlays/useDialogs';
+
+/** Returns the `deletion` prop of a trade's or split's form; undefined for a new record. */
+export function useLedgerEventDeletion(kind: 'trades' | 'splits', id: string | undefined) {
+  const { t } = useLocalizer();
+  const context = useServiceContext();
+  const { askConfirmation, reportResult, runWithProgress } = useDialogs();
+  if (id === undefined) return undefined;
+  const label = t(`${kind}.delete`);
+  return {
+    label,
+    onDelete: async () => {
+      const confirmation = {
+        title: t(`${kind}.deleteTitle`),
+        message: t(`${kind}.deleteMessage`),
+        confirmLabel: label,
+        isDestructive: true,
+      };
+      if (!(await askConfirmation(confirmation))) return false;
+      const result = await runWithProgress(t('common.recalculating'), () =>
+        deleteLedgerEvent(context, kind, id),
+      );
+      return reportResult(result, t(`${kind}.deleted`));
+    },
+  };
+}
