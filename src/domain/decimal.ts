@@ -1,8 +1,10 @@
 import BigNumber from 'bignumber.js';
 
+const DECIMAL_PLACES = 28;
+
 /** Exact decimal arithmetic. Records hold decimals as plain strings; `toFixed()` produces one. */
 export const Decimal = BigNumber.clone({
-  DECIMAL_PLACES: 28,
+  DECIMAL_PLACES,
   ROUNDING_MODE: BigNumber.ROUND_HALF_UP,
 });
 export type Decimal = BigNumber;
@@ -21,6 +23,16 @@ export function addDecimals(left: Decimal, right: Decimal): Decimal {
 
 export function sumDecimals(values: readonly DecimalValue[]): Decimal {
   return values.reduce<Decimal>((sum, value) => sum.plus(value), ZERO);
+}
+
+/**
+ * Returns a function that gives `total` × part ÷ `whole` for any part of `whole`. It divides once,
+ * with enough guard digits that the error of a share stays below the last decimal place.
+ */
+export function createProrater(total: Decimal, whole: Decimal): (part: Decimal) => Decimal {
+  const guardDigitCount = Math.max(whole.e ?? 0, 0) + 3;
+  const totalPerUnit = total.shiftedBy(guardDigitCount).div(whole).shiftedBy(-guardDigitCount);
+  return part => totalPerUnit.times(part).decimalPlaces(DECIMAL_PLACES);
 }
 
 /** Tests an unsigned decimal string without parsing it. */

@@ -1,4 +1,4 @@
-import { addDecimals, Decimal, ZERO } from './decimal';
+import { addDecimals, createProrater, Decimal, ZERO } from './decimal';
 import type { Asset, Split, Trade } from './records';
 import { splitQuantity } from './splits';
 import { parseTrade } from './tradeAmounts';
@@ -122,15 +122,14 @@ class LedgerBuilder {
       this.oversoldTrades.push({ tradeId: sell.id, heldQuantity: this.quantity.toFixed() });
       return;
     }
+    const prorateProceeds = createProrater(proceeds, soldQuantity);
     let unmatchedQuantity = soldQuantity;
     let unmatchedProceeds = proceeds;
     let sellCost = ZERO;
     while (!unmatchedQuantity.isZero()) {
       const { buyTradeId, openDate, quantity, cost } = this.consumeOldestLot(unmatchedQuantity);
       unmatchedQuantity = unmatchedQuantity.minus(quantity);
-      const share = unmatchedQuantity.isZero()
-        ? unmatchedProceeds
-        : proceeds.times(quantity).div(soldQuantity);
+      const share = unmatchedQuantity.isZero() ? unmatchedProceeds : prorateProceeds(quantity);
       unmatchedProceeds = unmatchedProceeds.minus(share);
       sellCost = addDecimals(sellCost, cost);
       this.entries.push({

@@ -69,6 +69,15 @@ describe('FIFO', () => {
     ]);
   });
 
+  it('shares proceeds exactly among lots of a huge quantity', () => {
+    const { realizedEntries } = buildTradeLedger(
+      createBuy('2025-01-01', '300000000000000000', 0),
+      createBuy('2025-01-02', '600000000000000000', 0),
+      createSell('2025-01-03', '900000000000000000', '0.00000000000000001', { fee: '6' }),
+    );
+    expect(realizedEntries.map(entry => entry.proceedsUsd)).toEqual(['1', '2']);
+  });
+
   it('leaves out and flags a sell that exceeds holdings', () => {
     const ledger = buildTradeLedger(
       createBuy('2025-01-01', 1, 100),
