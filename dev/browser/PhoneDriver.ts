@@ -91,6 +91,7 @@ export class PhoneDriver {
 
   /** Presses on `target` and drags sideways, leaving the pointer down. */
   async dragSideways(target: Locator, distance: number): Promise<void> {
+    await target.scrollIntoViewIfNeeded();
     const box = await target.boundingBox();
     if (!box) throw new Error(`target ${String(target)} has no bounding box`);
     const [x, y] = [box.x + box.width * 0.7, box.y + box.height / 2];

@@ -36,6 +36,28 @@ body * {
   outline: none;
 }
 
+/* The browser's switch takes the shape of UISwitch. */
+#phone div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+
+#phone div:has(> input[role='switch']) > div:first-of-type {
+  height: 100%;
+  border-radius: 16px !important;
+}
+
+#phone div:has(> input[role='switch']) > div:last-of-type {
+  left: 2px;
+  width: 27px !important;
+  height: 27px !important;
+  margin: 0 !important;
+}
+
+#phone div:has(> input[role='switch']:checked) > div:last-of-type {
+  left: 22px;
+}
+
 /* The status bar and the home indicator. */
 #phone::before,
 #phone::after {

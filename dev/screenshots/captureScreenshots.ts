@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { launchPreview } from '../browser/launchPreview';
@@ -22,6 +23,7 @@ async function captureScreenshots(): Promise<void> {
   const scenarios = Object.entries({ ...PORTFOLIO_SCENARIOS, ...DATA_SCENARIOS }).filter(
     ([name]) => positionals.length === 0 || positionals.includes(name),
   );
+  if (positionals.length === 0) await rm(outputDirectory, { recursive: true, force: true });
   const preview = await launchPreview();
   for (const [scenarioName, runScenario] of scenarios) {
     const phone = await PhoneDriver.open(preview, {

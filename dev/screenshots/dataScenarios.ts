@@ -58,33 +58,18 @@ const sync: Scenario = async (phone, capture) => {
   await phone.setSwitch('iCloud', 'available');
   await phone.waitForText(t('sync.phases.upToDate'));
   await capture('up-to-date');
-  for (const [mode, phase] of [
-    ['offline', 'offline'],
-    ['noAccount', 'notSignedIn'],
-    ['otherAccount', 'accountChanged'],
-  ] as const) {
+  const steps = [
+    { mode: 'offline', action: 'sync.now', phase: 'offline' },
+    { mode: 'noAccount', action: 'sync.now', phase: 'notSignedIn' },
+    { mode: 'failure', action: 'sync.now', phase: 'failed' },
+    { mode: 'zoneDeleted', action: 'common.retry', phase: 'dataRemoved' },
+    { mode: 'quotaExceeded', action: 'sync.upload', phase: 'quotaExceeded' },
+    { mode: 'otherAccount', action: 'sync.now', phase: 'accountChanged' },
+  ] as const;
+  for (const { mode, action, phase } of steps) {
     await phone.setSwitch('iCloud', mode);
-    await phone.tap(t('sync.now'));
+    await phone.tap(t(action));
     await phone.waitForText(t(`sync.phases.${phase}`));
-    await capture(phase);
-  }
-  for (const [mode, phase] of [
-    ['quotaExceeded', 'quotaExceeded'],
-    ['failure', 'failed'],
-    ['zoneDeleted', 'dataRemoved'],
-  ] as const) {
-    await phone.setSwitch('iCloud', mode);
-    await phone.tap(
-      t(
-        (
-          {
-            quotaExceeded: 'sync.upload',
-            failure: 'sync.now',
-            zoneDeleted: 'common.retry',
-          } as const
-        )[mode],
-      ),
-    );
     await capture(phase);
   }
 };

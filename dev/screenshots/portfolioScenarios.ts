@@ -52,7 +52,7 @@ const overview: Scenario = async (phone, capture) => {
   const { t, page } = phone;
   await startWithPortfolio(phone);
   await capture('top');
-  await phone.dragSideways(page.getByRole('img').first(), -40);
+  await phone.dragSideways(page.getByRole('img', { name: /\d/ }).first(), -40);
   await capture('chart-reading');
   await page.mouse.up();
   await phone.scrollBy(SCREENFUL);

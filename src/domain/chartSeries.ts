@@ -44,13 +44,13 @@ export function sampleIndexes(values: readonly number[], bucketCount: number): n
   return [...indexes.add(values.length - 1)];
 }
 
-/** Lists two or three round values between `min` and `max`, for grid lines. */
+/** Lists up to four round values between `min` and `max`, for grid lines. */
 export function listAxisTicks(min: number, max: number): number[] {
-  const roughStep = (max - min) / 3;
+  const roughStep = (max - min) / 4;
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const step = magnitude * ([1, 2, 5].find(factor => factor * magnitude >= roughStep) ?? 10);
   const firstMultiple = Math.floor(min / step) + 1;
-  return [0, 1, 2]
+  return [0, 1, 2, 3]
     .map(index => Number(((firstMultiple + index) * step).toPrecision(12)))
     .filter(tick => tick <= max);
 }

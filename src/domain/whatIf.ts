@@ -1,4 +1,5 @@
 import { buildHolding, type Holding } from './holding';
+import type { Lot } from './ledger';
 import { getValueUsd, type Position } from './positions';
 import { Decimal, sumDecimals } from './decimal';
 
@@ -26,5 +27,13 @@ export function previewTotalValue(
       if (usdPerUnit === undefined || (newPrice ?? newRate) === undefined) return valueUsd;
       return getValueUsd(asset, quantity, new Decimal(newPrice ?? price?.value ?? 0), usdPerUnit);
     }),
+  );
+}
+
+/** Returns the gain of selling `lot` at the last known price; null without a price or rate. */
+export function getLotGainUsd({ asset, price, rate }: Position, lot: Lot): Decimal | null {
+  if (!price || !rate) return null;
+  return getValueUsd(asset, new Decimal(lot.qtyRemaining), price.value, rate.usdPerUnit).minus(
+    lot.costUsd,
   );
 }

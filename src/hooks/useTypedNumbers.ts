@@ -7,6 +7,8 @@ import { useServiceContext } from '../store/ServicesContext';
 function createTypedNumbers(separator: string) {
   return {
     toText: (value: DecimalValue) => toTypedNumber(value, separator),
+    /** Pads a single decimal place, so that 50.5 reads 50.50. */
+    toMoneyText: (value: DecimalValue) => toTypedNumber(value, separator).replace(/\D\d$/, '$&0'),
     numberSchema: createTypedNumberSchema(decimalSchema, separator),
     positiveSchema: createTypedNumberSchema(positiveDecimalSchema, separator),
     feeSchema: createTypedNumberSchema(decimalSchema, separator, '0'),

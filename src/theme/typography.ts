@@ -14,10 +14,19 @@ export const typography = {
   caption: { fontSize: 12.5, lineHeight: 17, fontWeight: '400' },
   captionStrong: { fontSize: 12.5, lineHeight: 17, fontWeight: '600' },
   micro: { fontSize: 11, lineHeight: 14, fontWeight: '400' },
-  microStrong: { fontSize: 11, lineHeight: 14, fontWeight: '700' },
+  microStrong: { fontSize: 11, lineHeight: 14, fontWeight: '700', letterSpacing: -0.4 },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Returns an upper estimate of the width of semibold text with tabular numerals, in ems. */
+export function estimateTextEms(text: string): number {
+  const separatorCount = text.match(/[.,\s]/g)?.length ?? 0;
+  const fullWidthCount = text.match(/[%\u3000-\uFFEF]/g)?.length ?? 0;
+  return (
+    (text.length - separatorCount - fullWidthCount) * 0.66 + separatorCount * 0.3 + fullWidthCount
+  );
+}
 
 export const MAX_FONT_SCALE = 2;
 /** For text in a box of fixed size, such as a calendar cell or a chart axis. */

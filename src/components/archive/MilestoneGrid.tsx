@@ -16,6 +16,10 @@ import Heading from '../common/Heading';
 
 type Props = { portfolio: Portfolio };
 
+function keepOnOneLine(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 export default function MilestoneGrid({ portfolio }: Props) {
   const { t, formatDate, formatMoney, formatGain, formatPercent } = useLocalizer();
   const navigation = useNavigation();
@@ -72,8 +76,8 @@ export default function MilestoneGrid({ portfolio }: Props) {
             value={formatPercent(maxDrawdown.drawdownPct)}
             color="loss"
             footnote={t('common.dateRange', {
-              start: formatDate(maxDrawdown.peakDate),
-              end: formatDate(maxDrawdown.troughDate),
+              start: keepOnOneLine(formatDate(maxDrawdown.peakDate)),
+              end: keepOnOneLine(formatDate(maxDrawdown.troughDate)),
             })}
             onPress={() => openDay(maxDrawdown.troughDate)}
           />

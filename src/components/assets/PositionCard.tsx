@@ -25,6 +25,8 @@ export default function PositionCard({ portfolio, position }: Props) {
   );
   const describePrice = (price = NaN) =>
     Number.isFinite(price) ? formatPrice(String(price), asset.currency) : '–';
+  const quantity = describeQuantity(localizer, asset, position.quantity);
+  const quantityLabel = asset.symbol ? quantity : t('assets.quantityHeld', { quantity });
   const amountLabel = t(asset.isLiability ? 'assets.owed' : 'assets.balance', {
     amount: formatMoney(position.quantity, { currency: asset.currency }),
   });
@@ -32,11 +34,7 @@ export default function PositionCard({ portfolio, position }: Props) {
   return (
     <Card isHighlighted>
       <View>
-        <Caption>
-          {isAmountOnly(position)
-            ? amountLabel
-            : describeQuantity(localizer, asset, position.quantity)}
-        </Caption>
+        <Caption>{isAmountOnly(position) ? amountLabel : quantityLabel}</Caption>
         <HeroAmount text={rate ? formatMoney(position.valueUsd) : '–'} />
         {isClosed ? (
           <GainLine

@@ -49,16 +49,20 @@ export default function PositionRow({ position, onOpen, onDelete }: Props) {
       };
 
   return (
-    <SwipeToDelete onDelete={onDelete}>
-      <ListRow
-        leading={<AssetBadge asset={asset} />}
-        title={asset.name}
-        subtitle={renderSubtitle()}
-        {...figures}
-        onPress={onOpen}
-        accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-        onAccessibilityAction={onDelete}
-      />
-    </SwipeToDelete>
+    <SwipeToDelete
+      onDelete={onDelete}
+      onPress={onOpen}
+      renderRow={onPress => (
+        <ListRow
+          leading={<AssetBadge asset={asset} />}
+          title={asset.name}
+          subtitle={renderSubtitle()}
+          {...figures}
+          onPress={onPress}
+          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+          onAccessibilityAction={onDelete}
+        />
+      )}
+    />
   );
 }

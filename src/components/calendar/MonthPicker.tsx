@@ -26,7 +26,6 @@ export default function MonthPicker({ month, minDate, maxDate, onChangeYear, onS
   return (
     <View style={styles.picker}>
       <ChoiceChips
-        isScrollable
         choices={years.map(value => ({ value, label: String(value) }))}
         value={year}
         onChange={nextYear => onChangeYear(nextYear + month.slice(4))}

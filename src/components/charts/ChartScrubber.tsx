@@ -36,7 +36,7 @@ export default function ChartScrubber({ series, layout, width, getReadings }: Pr
 
   function renderCursor(dayIndex: number) {
     const x = layout.getX(dayIndex);
-    const textProps = { maxFontSizeMultiplier: MAX_BOXED_FONT_SCALE };
+    const textProps = { isNumeric: true, maxFontSizeMultiplier: MAX_BOXED_FONT_SCALE };
     return (
       <View style={styles.cursor}>
         <Svg width={width} height={sizes.chart}>
@@ -50,7 +50,7 @@ export default function ChartScrubber({ series, layout, width, getReadings }: Pr
           />
           <ChartDot x={x} y={layout.getY(series.values[dayIndex] ?? NaN)} />
         </Svg>
-        <View style={[styles.readout, x > width / 2 ? styles.left : styles.right]}>
+        <View style={styles.readout}>
           <ThemedText variant="captionStrong" {...textProps}>
             {formatFullDate(addDays(series.startDate, dayIndex))}
           </ThemedText>
@@ -80,16 +80,19 @@ const styles = StyleSheet.create({
   cursor: { pointerEvents: 'none' },
   readout: {
     position: 'absolute',
-    top: 0,
-    maxWidth: '100%',
-    padding: spacing.sm,
+    // Above the plot, where neither the finger nor the line is.
+    bottom: sizes.chart,
+    left: -spacing.xs,
+    right: -spacing.xs,
+    minHeight: sizes.row * 1.7,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     backgroundColor: colors.surfaceSunken,
     borderColor: colors.border,
     borderRadius: radii.input,
     borderWidth: sizes.borderWidth,
   },
-  left: { left: 0 },
-  right: { right: 0 },
   reading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,7 +4,15 @@ import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-nativ
 import type { DailySeries } from '../../domain/chartSeries';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { useLocalizer } from '../../store/FormatterContext';
-import { colors, MAX_BOXED_FONT_SCALE, radii, sizes, spacing } from '../../theme';
+import {
+  colors,
+  MAX_BOXED_FONT_SCALE,
+  opacities,
+  radii,
+  sizes,
+  spacing,
+  tintColor,
+} from '../../theme';
 import ThemedText from '../common/ThemedText';
 import ChartDot from './ChartDot';
 import ChartScrubber, { type Reading } from './ChartScrubber';
@@ -145,8 +153,9 @@ const styles = StyleSheet.create({
   tick: {
     position: 'absolute',
     left: 0,
-    textShadowColor: colors.surface,
-    textShadowRadius: spacing.xs,
+    paddingRight: spacing.xxs,
+    borderRadius: spacing.xs,
+    backgroundColor: tintColor('surface', opacities.backdrop),
   },
   axis: { flexDirection: 'row', gap: spacing.sm },
   legend: {

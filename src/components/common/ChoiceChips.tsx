@@ -1,25 +1,23 @@
+import chunk from 'lodash-es/chunk';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing, tintColor } from '../../theme';
-import type { ChoiceProps } from './choices';
+import { colors, MAX_BOXED_FONT_SCALE, radii, sizes, spacing, tintColor } from '../../theme';
+import type { Choice, ChoiceProps } from './choices';
 import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
 type Props<Value> = ChoiceProps<Value> & {
-  /** One row that scrolls to the screen's edges, instead of wrapping rows. */
-  isScrollable?: boolean;
+  /** Without it, the chips form one row that scrolls to the screen's edges. */
   columnCount?: number;
 };
 
-export default function ChoiceChips<Value extends string | number | boolean>({
+export default function ChoiceChips<Value>({
   choices,
   value,
   onChange,
   isDisabled,
-  isScrollable,
-  columnCount = 3,
+  columnCount,
 }: Props<Value>) {
-  const columnStyle = { flexGrow: 1, minWidth: `${100 / (columnCount + 1) + 1}%` } as const;
-  const chips = choices.map(choice => {
+  function renderChip(choice: Choice<Value>) {
     const isSelected = choice.value === value;
     return (
       <Touchable
@@ -28,50 +26,59 @@ export default function ChoiceChips<Value extends string | number | boolean>({
         aria-checked={isSelected}
         disabled={isDisabled && !isSelected}
         onPress={() => onChange(choice.value)}
-        style={[
-          styles.chip,
-          isScrollable ? styles.scrollingChip : columnStyle,
-          isSelected && styles.selected,
-        ]}
+        style={[styles.chip, !columnCount && styles.scrollingChip, isSelected && styles.selected]}
       >
         <ThemedText
           variant="detailStrong"
           color={isSelected ? 'accent' : 'textSecondary'}
           align="center"
+          maxFontSizeMultiplier={MAX_BOXED_FONT_SCALE}
         >
           {choice.label}
         </ThemedText>
       </Touchable>
     );
-  });
-  if (!isScrollable)
+  }
+
+  if (!columnCount) {
     return (
-      <View role="radiogroup" style={styles.grid}>
-        {chips}
-      </View>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.scrollerContent}
+      >
+        {choices.map(renderChip)}
+      </ScrollView>
     );
+  }
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
-      {chips}
-    </ScrollView>
+    <View role="radiogroup" style={styles.grid}>
+      {chunk(choices, columnCount).map((row, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {Array.from({ length: columnCount }, (_, column) => (
+            <View key={column} style={styles.cell}>
+              {row[column] && renderChip(row[column])}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  grid: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  cell: { flex: 1 },
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
   scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   chip: {
+    flexGrow: 1,
     minHeight: sizes.touchTarget,
-    maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    padding: spacing.xs,
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderRadius: radii.input,

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
+import { useIsTooWide } from '../../hooks/useIsTooWide';
 import { useLocalizer } from '../../store/FormatterContext';
 import { colors, sizes, spacing, type ColorName, type TextVariant } from '../../theme';
 import RowGroup from './RowGroup';
@@ -14,6 +15,9 @@ type Props = {
   rightTitle: string;
   rows: readonly { label: string; left: CellValue; right: CellValue }[];
 };
+
+/** A number wider than this share of the screen moves each label above its cells. */
+const MAX_CELL_SHARE = 0.2;
 
 function Cell({
   value,
@@ -39,12 +43,17 @@ function Cell({
 
 export default function ComparisonTable({ leftTitle, rightTitle, rows }: Props) {
   const { t } = useLocalizer();
+  const isTooWide = useIsTooWide(MAX_CELL_SHARE);
+  const isStacked = rows.some(({ left, right }) =>
+    [left, right].some(cell => /\d/.test(String(cell)) && isTooWide(String(cell), 'detailStrong')),
+  );
+  const labelStyle = isStacked ? styles.stackedLabel : styles.label;
   const describeCell = (value: CellValue) =>
     typeof value === 'string' ? value : t(value ? 'common.yes' : 'common.no');
   return (
     <RowGroup>
       <View aria-hidden style={[styles.row, styles.header]}>
-        <View style={styles.label} />
+        {!isStacked && <View style={styles.label} />}
         <Cell value={leftTitle} color="textSecondary" variant="caption" />
         <Cell value={rightTitle} color="accent" variant="captionStrong" />
       </View>
@@ -55,7 +64,7 @@ export default function ComparisonTable({ leftTitle, rightTitle, rows }: Props) 
           aria-label={`${label}, ${leftTitle} ${describeCell(left)}, ${rightTitle} ${describeCell(right)}`}
           style={styles.row}
         >
-          <ThemedText variant="detail" style={styles.label}>
+          <ThemedText variant="detail" style={labelStyle}>
             {label}
           </ThemedText>
           <Cell value={left} color="textSecondary" variant="detail" />
@@ -69,6 +78,7 @@ export default function ComparisonTable({ leftTitle, rightTitle, rows }: Props) 
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
     paddingLeft: spacing.lg,
@@ -76,7 +86,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   header: { paddingVertical: spacing.sm },
-  label: { flex: 1.7 },
+  label: { flex: 1.4 },
+  stackedLabel: { width: '100%' },
   cell: { flex: 1, alignItems: 'center' },
   cellText: { maxWidth: '100%' },
 });

@@ -31,7 +31,7 @@ export default function FigureTile({
   const accessibilityLabel = [label, value, footnote].filter(Boolean).join(', ');
   const content = (
     <>
-      <View style={styles.heading}>
+      <View style={[styles.heading, footnote === undefined && styles.growing]}>
         {Icon && <Icon color={colors[iconColor ?? 'accent']} size={sizes.smallIcon} />}
         <Caption color={labelColor} style={styles.label}>
           {label}
@@ -64,5 +64,7 @@ const styles = StyleSheet.create({
     borderWidth: sizes.borderWidth,
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // Keeps the values of two tiles on one line when only one label wraps.
+  growing: { flexGrow: 1 },
   label: { flex: 1 },
 });

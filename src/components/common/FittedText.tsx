@@ -1,6 +1,9 @@
+import clamp from 'lodash-es/clamp';
+import { use, useEffect } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
-import { MAX_FONT_SCALE, typography, type ColorName } from '../../theme';
+import { estimateTextEms, MAX_FONT_SCALE, typography, type ColorName } from '../../theme';
+import { ReportOverflowContext } from './Columns';
 import ThemedText from './ThemedText';
 
 type Props = {
@@ -12,8 +15,6 @@ type Props = {
   align?: 'center';
 };
 
-/** The average advance of a semibold tabular figure or separator, in ems. */
-const CHARACTER_WIDTH = 0.6;
 const SUFFIX_SCALE = 0.66;
 
 /** A figure that follows Dynamic Type until it would overflow, then shrinks, and at last wraps. */
@@ -27,9 +28,14 @@ export default function FittedText({
   const [width, measureWidth] = useMeasuredWidth();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const style = typography[variant];
-  const emCount = (text.length + suffix.length * SUFFIX_SCALE) * CHARACTER_WIDTH;
-  const fittingSize = width > 0 ? Math.max(width / emCount, typography.micro.fontSize) : Infinity;
-  const fontSize = Math.min(style.fontSize * fontScale, fittingSize);
+  const emCount = estimateTextEms(text) + estimateTextEms(suffix) * SUFFIX_SCALE;
+  const fittingSize = width > 0 ? width / emCount : Infinity;
+  const isOverflowing = fittingSize < typography.micro.fontSize;
+  const reportOverflow = use(ReportOverflowContext);
+  useEffect(() => {
+    if (isOverflowing) reportOverflow();
+  }, [isOverflowing, reportOverflow]);
+  const fontSize = clamp(fittingSize, typography.micro.fontSize, style.fontSize * fontScale);
   const lineHeight = style.lineHeight * Math.max(1, fontSize / style.fontSize);
   return (
     <View onLayout={measureWidth} style={styles.container}>
@@ -37,6 +43,7 @@ export default function FittedText({
         variant={variant}
         color={color}
         align={align}
+        isNumeric
         allowFontScaling={false}
         style={{ fontSize, lineHeight }}
       >

@@ -10,7 +10,7 @@ export default function LabeledValue({ label, value, color }: Props) {
       <ThemedText variant="detail" color="textSecondary" style={styles.text}>
         {label}
       </ThemedText>
-      <ThemedText variant="bodyStrong" color={color} style={styles.text}>
+      <ThemedText isNumeric variant="bodyStrong" color={color} style={styles.text}>
         {value}
       </ThemedText>
     </View>

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsTooWide } from '../../hooks/useIsTooWide';
 import { colors, sizes, spacing, type ColorName } from '../../theme';
 import Caption from './Caption';
 import ThemedText from './ThemedText';
@@ -26,6 +27,9 @@ type Props = AccessibilityProps & {
   onPress?: () => unknown;
 };
 
+/** A figure wider than this share of the screen goes under the title. */
+const MAX_VALUE_SHARE = 0.35;
+
 export default function ListRow({
   title,
   titleColor,
@@ -41,7 +45,9 @@ export default function ListRow({
   onPress,
   ...accessibilityProps
 }: Props) {
-  const isStacked = useIsLargeText();
+  const isTooWide = useIsTooWide(MAX_VALUE_SHARE);
+  const isStacked =
+    useIsLargeText() || isTooWide(value, 'bodyStrong') || isTooWide(detail, 'caption');
   const align = isStacked ? 'left' : 'right';
   const content = (
     <>
@@ -61,7 +67,7 @@ export default function ListRow({
         {(value ?? detail) !== undefined && (
           <View style={!isStacked && styles.values}>
             {value !== undefined && (
-              <ThemedText variant="bodyStrong" color={valueColor} align={align}>
+              <ThemedText isNumeric variant="bodyStrong" color={valueColor} align={align}>
                 {value}
               </ThemedText>
             )}
@@ -101,5 +107,5 @@ const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedBody: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
   labels: { flex: 1 },
-  values: { maxWidth: '66%' },
+  values: { maxWidth: '64%' },
 });

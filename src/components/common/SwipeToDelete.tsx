@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
-import { Animated, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useLocalizer } from '../../store/FormatterContext';
 import { useTransitionMs } from '../../store/MotionContext';
@@ -8,17 +8,23 @@ import { colors, sizes, spacing } from '../../theme';
 import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
-type Props = { onDelete: () => unknown; children: ReactNode };
+type Props = {
+  onDelete: () => unknown;
+  onPress: () => void;
+  /** Receives a press handler that ignores the end of a swipe, and closes an open row. */
+  renderRow: (onPress: () => void) => ReactNode;
+};
 
 const ACTION_WIDTH = 76;
 const GESTURE_SLOP = 12;
 
-export default function SwipeToDelete({ onDelete, children }: Props) {
+export default function SwipeToDelete({ onDelete, onPress, renderRow }: Props) {
   const { t } = useLocalizer();
   const duration = useTransitionMs();
   const [offset] = useState(() => new Animated.Value(0));
   const [isOpen, setIsOpen] = useState(false);
   const [isMoving, setIsMoving] = useState(false);
+  const [hasSwiped, setHasSwiped] = useState(false);
   const restingOffset = isOpen ? -ACTION_WIDTH : 0;
 
   function animateTo(shouldOpen: boolean): void {
@@ -34,16 +40,25 @@ export default function SwipeToDelete({ onDelete, children }: Props) {
     runOnJS: true,
     activeOffsetX: [-GESTURE_SLOP, GESTURE_SLOP],
     failOffsetY: [-GESTURE_SLOP, GESTURE_SLOP],
-    onActivate: () => setIsMoving(true),
+    onBegin: () => setHasSwiped(false),
+    onActivate: () => {
+      setHasSwiped(true);
+      setIsMoving(true);
+    },
     onUpdate: ({ translationX }) =>
       offset.setValue(Math.min(0, Math.max(-ACTION_WIDTH, restingOffset + translationX))),
     onDeactivate: ({ translationX }) => animateTo(restingOffset + translationX < -ACTION_WIDTH / 2),
   });
 
-  const isRevealed = isOpen || isMoving;
+  function pressRow(): void {
+    if (hasSwiped) return;
+    if (isOpen) animateTo(false);
+    else onPress();
+  }
+
   return (
     <View>
-      {isRevealed && (
+      {(isOpen || isMoving) && (
         <Touchable
           onPress={() => {
             animateTo(false);
@@ -59,15 +74,7 @@ export default function SwipeToDelete({ onDelete, children }: Props) {
       )}
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={[styles.content, { transform: [{ translateX: offset }] }]}>
-          {children}
-          {/* Covers the row, so that a swipe or the tap that closes it does not also open it. */}
-          {isRevealed && (
-            <Pressable
-              accessible={false}
-              onPress={() => !isMoving && animateTo(false)}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
+          {renderRow(pressRow)}
         </Animated.View>
       </GestureDetector>
     </View>

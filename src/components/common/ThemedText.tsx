@@ -5,22 +5,30 @@ type Props = TextProps & {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];
+  /** Uses tabular numerals, so that figures line up. */
+  isNumeric?: boolean;
 };
 
 export default function ThemedText({
   variant = 'body',
   color = 'textPrimary',
   align,
+  isNumeric,
   style,
   ...textProps
 }: Props) {
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        isNumeric && styles.numeric,
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
       {...textProps}
     />
   );
 }
 
-const styles = StyleSheet.create({ text: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({ numeric: { fontVariant: ['tabular-nums'] } });

@@ -10,7 +10,8 @@ export const pageStyles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingTop: spacing.xxs,
+    paddingBottom: spacing.sm,
   },
   /** The content of a list, whose rows touch. */
   listContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },

@@ -31,6 +31,7 @@ export default function OverlayHost({ children }: Props) {
             resolve(value);
           };
           Keyboard.dismiss();
+          setToast(null);
           latest.dismissSheet();
           latest.dismissSheet = () => resolve(undefined);
           setSheet({ id, content: render(close), dismiss: () => close(), isClosing: false });

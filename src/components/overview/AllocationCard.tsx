@@ -14,6 +14,8 @@ import ThemedText from '../common/ThemedText';
 
 type Props = { summary: Summary };
 
+const MIN_COMPACT_VALUE = 1e9;
+
 export default function AllocationCard({
   summary: { allocation, assetsUsd, liabilitiesUsd },
 }: Props) {
@@ -46,7 +48,11 @@ export default function AllocationCard({
                   <ThemedText variant="detail">{getName(slice)}</ThemedText>
                   <ThemedText variant="detailStrong">{getShare(slice)}</ThemedText>
                 </View>
-                <Caption>{formatMoney(slice.valueUsd, { decimalPlaces: 0 })}</Caption>
+                <Caption>
+                  {slice.valueUsd.lt(MIN_COMPACT_VALUE)
+                    ? formatMoney(slice.valueUsd, { decimalPlaces: 0 })
+                    : formatCompactMoney(slice.valueUsd)}
+                </Caption>
               </View>
             </View>
           ))}

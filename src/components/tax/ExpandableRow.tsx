@@ -47,8 +47,7 @@ const styles = StyleSheet.create({
   panel: {
     marginHorizontal: spacing.md,
     marginBottom: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+
     backgroundColor: colors.surfaceSunken,
     borderRadius: radii.input,
   },

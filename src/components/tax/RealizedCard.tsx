@@ -1,10 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { RealizedTotals } from '../../domain/sales';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLocalizer } from '../../store/FormatterContext';
-import { spacing } from '../../theme';
 import Caption from '../common/Caption';
 import Card from '../common/Card';
+import Columns from '../common/Columns';
 import Figure from '../common/Figure';
 import { getGainColor } from '../common/getGainColor';
 import HeroAmount from '../common/HeroAmount';
@@ -13,31 +12,17 @@ type Props = { label: string; totals: RealizedTotals; countLabel: string; count:
 
 export default function RealizedCard({ label, totals, countLabel, count }: Props) {
   const { t, formatGain, formatMoney, formatCount } = useLocalizer();
-  const isStacked = useIsLargeText();
   return (
     <Card isHighlighted>
       <View>
         <Caption>{label}</Caption>
         <HeroAmount text={formatGain(totals.gainUsd)} color={getGainColor(totals.gainUsd)} />
       </View>
-      <View style={[styles.figures, !isStacked && styles.row]}>
-        <View style={!isStacked && styles.narrow}>
-          <Figure label={countLabel} value={formatCount(count)} />
-        </View>
-        <View style={!isStacked && styles.wide}>
-          <Figure label={t('tax.proceeds')} value={formatMoney(totals.proceedsUsd)} />
-        </View>
-        <View style={!isStacked && styles.wide}>
-          <Figure label={t('tax.cost')} value={formatMoney(totals.costUsd)} />
-        </View>
-      </View>
+      <Columns weights={[1, 2, 2]}>
+        <Figure label={countLabel} value={formatCount(count)} />
+        <Figure label={t('tax.proceeds')} value={formatMoney(totals.proceedsUsd)} />
+        <Figure label={t('tax.cost')} value={formatMoney(totals.costUsd)} />
+      </Columns>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: { gap: spacing.sm },
-  row: { flexDirection: 'row' },
-  narrow: { flex: 1 },
-  wide: { flex: 2 },
-});

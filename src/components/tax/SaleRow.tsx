@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { sumRealizedEntries, type Sale } from '../../domain/sales';
 import { useLocalizer } from '../../store/FormatterContext';
-import { MAX_BOXED_FONT_SCALE, spacing, type ColorName } from '../../theme';
+import { spacing } from '../../theme';
 import AssetBadge from '../assets/AssetBadge';
+import LotRow from '../assets/LotRow';
 import Caption from '../common/Caption';
-import { getGainColor } from '../common/getGainColor';
+import Divider from '../common/Divider';
 import LinkButton from '../common/LinkButton';
 import ExpandableRow from './ExpandableRow';
 
@@ -12,35 +13,12 @@ type Props = { sale: Sale; isInitiallyExpanded: boolean; onOpen: () => void };
 
 const PREVIEW_LOT_COUNT = 3;
 
-function TableRow({
-  cells,
-  lastColor = 'textSecondary',
-}: {
-  cells: readonly string[];
-  lastColor?: ColorName;
-}) {
-  return (
-    <View accessible style={styles.tableRow}>
-      {cells.map((cell, index) => (
-        <Caption
-          key={index}
-          color={index === cells.length - 1 ? lastColor : 'textSecondary'}
-          maxFontSizeMultiplier={MAX_BOXED_FONT_SCALE}
-          style={index === 0 ? styles.firstCell : styles.cell}
-        >
-          {cell}
-        </Caption>
-      ))}
-    </View>
-  );
-}
-
 export default function SaleRow({
   sale: { asset, trade, entries },
   isInitiallyExpanded,
   onOpen,
 }: Props) {
-  const { t, formatMonthDay, formatDate, formatMoney, formatGain, formatQuantity } = useLocalizer();
+  const { t, formatMonthDay, formatMoney, formatQuantity } = useLocalizer();
   const { proceedsUsd, gainUsd } = sumRealizedEntries(entries);
   return (
     <ExpandableRow
@@ -53,19 +31,17 @@ export default function SaleRow({
       gainUsd={gainUsd}
       isInitiallyExpanded={isInitiallyExpanded}
     >
-      <TableRow cells={[t('tax.bought'), t('tax.cost'), t('tax.gain')]} />
+      <View style={[styles.inset, styles.header]}>
+        <Caption>{t('tax.bought')}</Caption>
+        <Caption>{t('tax.gain')}</Caption>
+      </View>
       {entries.slice(0, PREVIEW_LOT_COUNT).map(entry => (
-        <TableRow
-          key={entry.sequence}
-          cells={[
-            `${formatDate(entry.openDate)}\n${formatQuantity(entry.qty)}`,
-            formatMoney(entry.costUsd),
-            formatGain(entry.gainUsd),
-          ]}
-          lastColor={getGainColor(entry.gainUsd)}
-        />
+        <View key={entry.sequence}>
+          <LotRow asset={asset} lot={entry} />
+          <Divider isInset />
+        </View>
       ))}
-      <View style={styles.link}>
+      <View style={styles.inset}>
         <LinkButton
           label={
             entries.length > PREVIEW_LOT_COUNT
@@ -80,13 +56,11 @@ export default function SaleRow({
 }
 
 const styles = StyleSheet.create({
-  tableRow: {
+  inset: { paddingHorizontal: spacing.lg },
+  header: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.xs,
+    justifyContent: 'space-between',
+    paddingTop: spacing.md,
+    marginBottom: -spacing.xs,
   },
-  firstCell: { flex: 1.1 },
-  cell: { flex: 1, textAlign: 'right' },
-  link: { marginBottom: -spacing.sm },
 });

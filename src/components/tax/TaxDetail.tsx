@@ -70,4 +70,4 @@ export default function TaxDetail({ taxYear }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ totals: { gap: spacing.sm, paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({ totals: { gap: spacing.sm, padding: spacing.lg } });

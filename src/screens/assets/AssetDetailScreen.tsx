@@ -24,6 +24,7 @@ import TradeRow from '../../components/trades/TradeRow';
 import type { Holding } from '../../domain/holding';
 import type { LedgerEvent, Lot } from '../../domain/ledger';
 import { listPlanStatuses } from '../../domain/plans';
+import { getLotGainUsd } from '../../domain/whatIf';
 import { isCash, type PriceRecord } from '../../domain/records';
 import { isAmountOnly } from '../../domain/tradeEntry';
 import type { ScreenProps } from '../../navigation/routes';
@@ -64,8 +65,10 @@ function AssetDetailScreen({
           onPress={() => navigation.navigate('SplitForm', { assetId, splitId: item.id })}
         />
       );
-    if ('buyTradeId' in item)
-      return <LotRow lot={item} position={position} onPress={() => openTrade(item.buyTradeId)} />;
+    if ('buyTradeId' in item) {
+      const lot = { ...item, qty: item.qtyRemaining, gainUsd: getLotGainUsd(position, item) };
+      return <LotRow asset={asset} lot={lot} onPress={() => openTrade(item.buyTradeId)} />;
+    }
     return (
       <ListRow
         title={formatFullDate(item.date)}

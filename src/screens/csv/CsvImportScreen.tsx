@@ -102,7 +102,7 @@ export default function CsvImportScreen({ navigation, route }: ScreenProps<'CsvI
               isInitiallyExpanded={openKeys.has('missingColumns')}
               {...choicesProps}
             />
-            {additions.length === 0 && (
+            {(preview ? additions.length === 0 : openKeys.has('missingColumns')) && (
               <LinkButton
                 label={t('csv.shareTemplate')}
                 onPress={() => shareCsvTemplate(context).then(reportResult)}

@@ -33,14 +33,14 @@ function PlanFormScreen({
   const { planId } = route.params;
   const { t } = useLocalizer();
   const context = useServiceContext();
-  const { toText, positiveSchema, feeSchema } = useTypedNumbers();
+  const { toMoneyText, positiveSchema, feeSchema } = useTypedNumbers();
   const { askConfirmation, reportResult } = useDialogs();
   const id = useRecordId(planId);
   const stored = planId === undefined ? undefined : portfolio.records.plans.get(planId);
   const form = useForm({
     defaultValues: {
-      amount: stored ? toText(stored.amount) : '',
-      fee: stored && isAboveZero(stored.fee) ? toText(stored.fee) : '',
+      amount: stored ? toMoneyText(stored.amount) : '',
+      fee: stored && isAboveZero(stored.fee) ? toMoneyText(stored.fee) : '',
       frequency: stored?.frequency ?? 'weekly',
       startDate: stored?.startDate ?? portfolio.today,
     },

@@ -1,10 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { FlatList } from 'react-native';
-import { describeQuantity } from '../../components/assets/assetPresentation';
-import { getGainColor } from '../../components/common/getGainColor';
+import LotRow from '../../components/assets/LotRow';
 import GroupedItem from '../../components/common/GroupedItem';
 import Heading from '../../components/common/Heading';
-import ListRow from '../../components/common/ListRow';
 import MissingRecordPage from '../../components/common/MissingRecordPage';
 import { pageStyles } from '../../components/common/pageStyles';
 import RoundButton from '../../components/common/RoundButton';
@@ -18,8 +16,7 @@ import { useLocalizer } from '../../store/FormatterContext';
 import { usePortfolio } from '../../store/ServicesContext';
 
 export default function SaleDetailScreen({ navigation, route }: ScreenProps<'SaleDetail'>) {
-  const localizer = useLocalizer();
-  const { t, formatDate, formatFullDate, formatMoney, formatGain, formatQuantity } = localizer;
+  const { t, formatFullDate, formatQuantity } = useLocalizer();
   const sale = listSales(usePortfolio()).find(({ trade }) => trade.id === route.params.tradeId);
   if (!sale) return <MissingRecordPage />;
   const { asset, trade, entries } = sale;
@@ -53,14 +50,7 @@ export default function SaleDetailScreen({ navigation, route }: ScreenProps<'Sal
         }
         renderItem={({ item, index }) => (
           <GroupedItem index={index} count={entries.length}>
-            <ListRow
-              title={formatDate(item.openDate)}
-              subtitle={describeQuantity(localizer, asset, item.qty)}
-              value={formatGain(item.gainUsd)}
-              valueColor={getGainColor(item.gainUsd)}
-              detail={t('assets.lotCost', { amount: formatMoney(item.costUsd) })}
-              onPress={() => openTrade(item.buyTradeId)}
-            />
+            <LotRow asset={asset} lot={item} onPress={() => openTrade(item.buyTradeId)} />
           </GroupedItem>
         )}
       />

@@ -56,7 +56,6 @@ export default function TaxScreen() {
     return (
       <>
         <ChoiceChips
-          isScrollable
           choices={years.map(value => ({ value, label: String(value) }))}
           value={totals.year}
           onChange={setChosenYear}

@@ -51,7 +51,7 @@ function TradeFormScreen({ route, portfolio, position }: ScreenProps<'TradeForm'
   const deletion = useLedgerEventDeletion('trades', tradeId);
   const stored = tradeId === undefined ? undefined : portfolio.records.trades.get(tradeId);
   const plan = planned && portfolio.records.plans.get(planned.planId);
-  const source = { portfolio, position, toText: numbers.toText };
+  const source = { portfolio, position, numbers };
   const maxDate = getMaxDate(stored, portfolio.today);
 
   const [defaultValues] = useState(() => {

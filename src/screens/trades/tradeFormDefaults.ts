@@ -10,12 +10,12 @@ import type { TypedNumbers } from '../../hooks/useTypedNumbers';
 export type DefaultsSource = {
   portfolio: Portfolio;
   position: Position;
-  toText: TypedNumbers['toText'];
+  numbers: TypedNumbers;
 };
 
 /** Returns the price and rate to prefill; each is empty when none is known on `date`. */
 export function suggestPriceAndRate(
-  { portfolio, position, toText }: DefaultsSource,
+  { portfolio, position, numbers }: DefaultsSource,
   date: string,
   currency: string,
 ) {
@@ -23,11 +23,14 @@ export function suggestPriceAndRate(
     ? '1'
     : suggestUnitPrice(position.holding, portfolio.rates, date, currency);
   const rate = findRateOnOrBefore(portfolio.rates, currency, date);
-  return { unitPrice: price ? toText(price) : '', usdRate: rate ? toText(rate.usdPerUnit) : '' };
+  return {
+    unitPrice: price ? numbers.toMoneyText(price) : '',
+    usdRate: rate ? numbers.toText(rate.usdPerUnit) : '',
+  };
 }
 
-function toFeeText(fee: string, { toText }: DefaultsSource): string {
-  return isAboveZero(fee) ? toText(fee) : '';
+function toFeeText(fee: string, { numbers }: DefaultsSource): string {
+  return isAboveZero(fee) ? numbers.toMoneyText(fee) : '';
 }
 
 export function getNewTradeValues(source: DefaultsSource, tradeDate: string): TradeFormValues {
@@ -53,23 +56,24 @@ export function getPlannedTradeValues(
   tradeDate: string,
 ): TradeFormValues {
   const values = { ...getNewTradeValues(source, tradeDate), fee: toFeeText(plan.fee, source) };
-  if (isAmountOnly(source.position)) return { ...values, quantity: source.toText(plan.amount) };
+  if (isAmountOnly(source.position))
+    return { ...values, quantity: source.numbers.toMoneyText(plan.amount) };
   return {
     ...values,
     derivedField: 'quantity',
-    amount: source.toText(new Decimal(plan.amount).plus(plan.fee)),
+    amount: source.numbers.toMoneyText(new Decimal(plan.amount).plus(plan.fee)),
     unitPrice: '',
   };
 }
 
 export function getStoredTradeValues(source: DefaultsSource, trade: Trade): TradeFormValues {
-  const { toText } = source;
+  const { toText, toMoneyText } = source.numbers;
   return {
     side: trade.side,
     derivedField: 'amount',
     tradeDate: trade.tradeDate,
     quantity: toText(trade.quantity),
-    unitPrice: toText(trade.unitPrice),
+    unitPrice: toMoneyText(trade.unitPrice),
     amount: '',
     fee: toFeeText(trade.fee, source),
     currency: trade.currency,
