@@ -1,3 +1,4 @@
+import uniqBy from 'lodash-es/uniqBy';
 import { addDays } from './dates';
 import { Decimal, isAboveZero, sumDecimals, ZERO } from './decimal';
 import { buildLedger, extendLedger, type Ledger, type LedgerEvent } from './ledger';
@@ -10,7 +11,7 @@ import {
 } from './ordering';
 import type { Asset, PriceRecord, Split, Trade } from './records';
 import { rewindLedger } from './rewindLedger';
-import { splitQuantity } from './splits';
+import { getSplitEventKey, splitQuantity } from './splits';
 
 /** The live records of one asset, in any order. */
 export type AssetRecords = {
@@ -50,8 +51,11 @@ function assembleHolding(
 ): Holding {
   const trades = [...records.trades].sort(compareTrades);
   const prices = [...records.prices].sort(compareDates);
-  const splits = [...records.splits].sort(
-    (left, right) => compareDates(left, right) || compareText(left.id, right.id),
+  const splits = uniqBy(
+    [...records.splits].sort(
+      (left, right) => compareDates(left, right) || compareText(left.id, right.id),
+    ),
+    getSplitEventKey,
   );
   const events = mergeEvents(trades, splits);
   const ledger = getLedger(events);

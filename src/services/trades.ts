@@ -7,6 +7,7 @@ import { findAnyHoldingsViolation } from './holdingsRule';
 import { runMutation } from './mutation';
 import { draftRecords, type RecordInput } from './recordDrafts';
 import type { ServiceContext } from './ServiceContext';
+import { markSplitDeleted } from './splits';
 
 export type TradeInput = RecordInput<'trades'>;
 
@@ -20,7 +21,7 @@ export function saveTrades(
     const { portfolio } = base;
     if (!portfolio.holdings.has(assetId)) return fail({ code: 'notFound' });
     const added = inputs.filter(({ id }) => portfolio.records.trades.get(id)?.deleted ?? true);
-    if (countTrades(portfolio) + added.length > MAX_TRADE_COUNT)
+    if (added.length > 0 && countTrades(portfolio) + added.length > MAX_TRADE_COUNT)
       return fail({ code: 'tradeLimit' });
     const trades = draftRecords(
       base,
@@ -51,11 +52,15 @@ export function deleteLedgerEvent(
   kind: 'trades' | 'splits',
   id: string,
 ): Promise<Result<null, Failure>> {
-  return runMutation<Failure>(context, ({ portfolio, now }) => {
+  return runMutation<Failure>(context, base => {
+    const { portfolio, now } = base;
     const record = portfolio.records[kind].get(id);
     if (!record) return fail({ code: 'notFound' });
     return succeed({
-      records: { [kind]: [markDeleted(record, now)] },
+      records:
+        'side' in record
+          ? { trades: [markDeleted(record, now)] }
+          : { splits: markSplitDeleted(base, id) },
       findViolation: next => findAnyHoldingsViolation(portfolio, next),
     });
   });

@@ -11,7 +11,10 @@ export type SettingRow = { name: string; value: unknown };
 export type SyncEntry = {
   recordName: string;
   systemFields: string | null;
-  /** Identifies the version that iCloud holds; a local record with another version is pending. */
+  /**
+   * Identifies the version that iCloud holds; a local record with another version is pending. While
+   * `skipReason` is set, it is the whole payload.
+   */
   version: string | null;
   /** Set when the iCloud record was skipped, so that it is reported and never overwritten. */
   skipReason: string | null;

@@ -4,7 +4,7 @@ import type { Portfolio } from '../portfolio';
 import type { Asset, AssetClass, Split, Trade } from '../records';
 
 /** The meanings that a user commonly assigns to a column. */
-export const COMMON_CSV_FIELDS = [
+const COMMON_CSV_FIELDS = [
   'date',
   'side',
   'symbol',

@@ -6,7 +6,6 @@ import type { Files, FileType } from '../Files';
 
 const IMPORT_DIRECTORY = `${FileSystem.TemporaryDirectoryPath}/import`;
 const EXPORT_DIRECTORY = `${FileSystem.TemporaryDirectoryPath}/export`;
-const BYTE_ORDER_MARK = /^\uFEFF/;
 
 async function deleteDirectory(directory: string): Promise<void> {
   if (await FileSystem.exists(directory)) {
@@ -34,8 +33,7 @@ async function pickCopy(type: FileType): Promise<string | null> {
 
 async function readAndDeleteFile(path: string): Promise<string> {
   try {
-    const text = await FileSystem.readFile(path, 'utf8');
-    return text.replace(BYTE_ORDER_MARK, '');
+    return await FileSystem.readFile(path, 'utf8');
   } finally {
     await FileSystem.unlink(path);
   }
