@@ -27,6 +27,9 @@ export async function launchPreview(): Promise<Preview> {
   const server = await createServer({
     configFile,
     logLevel: 'error',
+    // Without hot reload a page cannot recover from a stale dependency cache, so it is rebuilt.
+    cacheDir: join(__dirname, '../../node_modules/.vite-automation'),
+    optimizeDeps: { force: true },
     server: { port: 0, hmr: false, watch: null },
   });
   await server.listen();

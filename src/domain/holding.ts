@@ -8,6 +8,7 @@ import {
   compareTrades,
   countCommonPrefix,
   countThroughDate,
+  toSortedList,
 } from './ordering';
 import type { Asset, PriceRecord, Split, Trade } from './records';
 import { rewindLedger } from './rewindLedger';
@@ -49,8 +50,8 @@ function assembleHolding(
   records: AssetRecords,
   getLedger: (events: readonly LedgerEvent[]) => Ledger,
 ): Holding {
-  const trades = [...records.trades].sort(compareTrades);
-  const prices = [...records.prices].sort(compareDates);
+  const trades = toSortedList(records.trades, compareTrades);
+  const prices = toSortedList(records.prices, compareDates);
   const splits = uniqBy(
     [...records.splits].sort(
       (left, right) => compareDates(left, right) || compareText(left.id, right.id),

@@ -57,3 +57,14 @@ export function countCommonPrefix<Item>(
   while (count < limit && isEqual(left[count] as Item, right[count] as Item)) count++;
   return count;
 }
+
+/** Returns `items` in order. Hermes takes O(n log n) even on sorted input, which this skips. */
+export function toSortedList<Item>(
+  items: readonly Item[],
+  compare: (left: Item, right: Item) => number,
+): readonly Item[] {
+  const isSorted = items.every(
+    (item, index) => index === 0 || compare(items[index - 1] as Item, item) <= 0,
+  );
+  return isSorted ? items : [...items].sort(compare);
+}

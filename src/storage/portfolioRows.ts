@@ -1,6 +1,6 @@
 import { getLastPriceFields, type Holding } from '../domain/holding';
 import type { Ledger, Lot, RealizedEntry } from '../domain/ledger';
-import { compareDates } from '../domain/ordering';
+import { compareDates, toSortedList } from '../domain/ordering';
 import { listChangedHoldings, restorePortfolio, type Portfolio } from '../domain/portfolio';
 import { RECORD_KINDS, type RecordLists } from '../domain/records';
 import type { Repository, TableWrite } from './Repository';
@@ -47,7 +47,7 @@ export async function readPortfolio(repository: Repository, today: string): Prom
     splits: await repository.readRows('splits'),
     plans: await repository.readRows('plans'),
   };
-  const snapshots = (await repository.readRows('snapshots')).sort(compareDates);
+  const snapshots = toSortedList(await repository.readRows('snapshots'), compareDates);
   return restorePortfolio(records, await readLedgers(repository), snapshots, today);
 }
 

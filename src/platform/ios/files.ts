@@ -3,6 +3,7 @@ import once from 'lodash-es/once';
 import FileSystem from 'react-native-fs';
 import Share from 'react-native-share';
 import type { Files, FileType } from '../Files';
+import { decodeBase64Text, encodeBase64Text } from './base64Text';
 
 const IMPORT_DIRECTORY = `${FileSystem.TemporaryDirectoryPath}/import`;
 const EXPORT_DIRECTORY = `${FileSystem.TemporaryDirectoryPath}/export`;
@@ -33,7 +34,7 @@ async function pickCopy(type: FileType): Promise<string | null> {
 
 async function readAndDeleteFile(path: string): Promise<string> {
   try {
-    return await FileSystem.readFile(path, 'utf8');
+    return decodeBase64Text(await FileSystem.readFile(path, 'base64'));
   } finally {
     await FileSystem.unlink(path);
   }
@@ -64,7 +65,7 @@ export const files: Files = {
     const path = `${EXPORT_DIRECTORY}/${name}`;
     try {
       await createEmptyDirectory(EXPORT_DIRECTORY);
-      await FileSystem.writeFile(path, text, 'utf8');
+      await FileSystem.writeFile(path, encodeBase64Text(text), 'base64');
       const { success } = await Share.open({ url: `file://${encodeURI(path)}`, failOnCancel: false });
       return success ? 'shared' : 'cancelled';
     } finally {
