@@ -7,6 +7,7 @@ import { isCash, type TradeSide } from './records';
 import { fail, succeed, type Result } from './result';
 
 const SUGGESTED_PRICE_DIGITS = 10;
+const MIN_SUGGESTED_DECIMAL_PLACES = 2;
 
 /** Cash, and a liability at price 1, have no unit price: their quantity is an amount of money. */
 export function isAmountOnly({ asset, price }: Position): boolean {
@@ -36,5 +37,7 @@ export function suggestUnitPrice(
     code => findValuationRate(rates, code, date)?.usdPerUnit,
   );
   if (!assetRate || !tradeRate) return null;
-  return price.times(assetRate).div(tradeRate).precision(SUGGESTED_PRICE_DIGITS);
+  const converted = price.times(assetRate).div(tradeRate);
+  const decimalPlaces = SUGGESTED_PRICE_DIGITS - 1 - (converted.e ?? 0);
+  return converted.decimalPlaces(Math.max(decimalPlaces, MIN_SUGGESTED_DECIMAL_PLACES));
 }

@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { Decimal, type DecimalValue } from './decimal';
 
-const GROUPED_INTEGER = /^-?[1-9]\d{0,2}(\D\d{2,3})*\D\d{3}$/;
+const GROUPED_INTEGER = /^-?[1-9]\d{0,2}([.,]\d{2,3})*[.,]\d{3}$/;
+/** Arabic and Persian digits, which the keypads of those regions type. */
+const REGIONAL_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
+const ARABIC_DECIMAL_SEPARATOR = '\u066B';
+
+/** In both ranges of `REGIONAL_DIGITS`, the last hexadecimal digit of the code is the value. */
+function toAsciiDigit(digit: string): string {
+  return String(digit.charCodeAt(0) % 16);
+}
 
 /**
  * Rewrites a typed or pasted number with a period and no grouping. Either separator is read as the
@@ -13,7 +21,10 @@ export function normalizeTypedNumber(text: string, regionSeparator: string): str
     .normalize('NFKC')
     .replace(/[\s'’]/g, '')
     .replace(/^[$€£¥₩₹]|[$€£¥₩₹]$/, '')
-    .replace('−', '-');
+    .replace('−', '-')
+    .replace(REGIONAL_DIGITS, toAsciiDigit);
+  if (compact.includes(ARABIC_DECIMAL_SEPARATOR))
+    return compact.replace(ARABIC_DECIMAL_SEPARATOR, '.');
   const separators = compact.match(/[.,]/g) ?? [];
   const lastSeparator = separators.at(-1);
   if (lastSeparator === undefined) return compact;

@@ -26,6 +26,7 @@ export default function ChartScrubber({ series, layout, width, getReadings }: Pr
   const [index, setIndex] = useState<number | null>(null);
   const followTouch = ({ x }: { x: number }) => setIndex(layout.getIndexAt(x));
   const pan = usePanGesture({
+    testID: 'chartScrubber',
     runOnJS: true,
     activeOffsetX: [-spacing.xs, spacing.xs],
     failOffsetY: [-spacing.md, spacing.md],

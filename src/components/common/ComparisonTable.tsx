@@ -57,9 +57,9 @@ export default function ComparisonTable({ leftTitle, rightTitle, rows }: Props) 
         <Cell value={leftTitle} color="textSecondary" variant="caption" />
         <Cell value={rightTitle} color="accent" variant="captionStrong" />
       </View>
-      {rows.map(({ label, left, right }) => (
+      {rows.map(({ label, left, right }, index) => (
         <View
-          key={label}
+          key={index}
           accessible
           aria-label={`${label}, ${leftTitle} ${describeCell(left)}, ${rightTitle} ${describeCell(right)}`}
           style={styles.row}

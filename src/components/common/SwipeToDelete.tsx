@@ -37,6 +37,7 @@ export default function SwipeToDelete({ onDelete, onPress, renderRow }: Props) {
   }
 
   const pan = usePanGesture({
+    testID: 'swipeToDelete',
     runOnJS: true,
     activeOffsetX: [-GESTURE_SLOP, GESTURE_SLOP],
     failOffsetY: [-GESTURE_SLOP, GESTURE_SLOP],

@@ -11,6 +11,7 @@ type Props<Values extends FieldValues> = FieldBinding<Values> &
     /** Shows chips in this many columns, instead of one row of segments. */
     columnCount?: number;
     isDisabled?: boolean;
+    onChange?: () => void;
   };
 
 export default function ChoiceField<Values extends FieldValues>({
@@ -19,10 +20,17 @@ export default function ChoiceField<Values extends FieldValues>({
   choices,
   columnCount,
   isDisabled,
+  onChange,
   ...labels
 }: Props<Values>) {
   const { value, setValue } = useField({ control, name });
-  const choiceProps = { choices, value, onChange: setValue, isDisabled };
+
+  function selectValue(nextValue: string): void {
+    setValue(nextValue);
+    onChange?.();
+  }
+
+  const choiceProps = { choices, value, onChange: selectValue, isDisabled };
   return (
     <FieldFrame {...labels}>
       {columnCount ? (

@@ -1,13 +1,13 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useRef, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useBusyAction } from '../../hooks/useBusyAction';
-import { useLocalizer } from '../../store/FormatterContext';
 import Button from '../common/Button';
+import MissingRecordPage from '../common/MissingRecordPage';
 import RoundButton from '../common/RoundButton';
 import StackPage from '../common/StackPage';
-import { useDialogs } from '../overlays/useDialogs';
+import { useDiscardGuard } from './useDiscardGuard';
 
 type Props<Values extends FieldValues, Output> = {
   form: UseFormReturn<Values, unknown, Output>;
@@ -15,6 +15,8 @@ type Props<Values extends FieldValues, Output> = {
   subtitle?: string;
   submitLabel: string;
   isSubmitDisabled?: boolean;
+  /** The edited record was deleted, for example by sync; saving would bring it back. */
+  isRecordMissing?: boolean;
   /** Resolves whether the form is finished. */
   onSubmit: (output: Output) => Promise<boolean>;
   /** Shows a delete button. `onDelete` resolves whether the form is finished. */
@@ -33,36 +35,25 @@ export default function FormPage<Values extends FieldValues, Output>({
   subtitle,
   submitLabel,
   isSubmitDisabled,
+  isRecordMissing = false,
   onSubmit,
   deletion,
   onFinished,
   footerContent,
   children,
 }: Props<Values, Output>) {
-  const { t } = useLocalizer();
   const navigation = useNavigation();
-  const { askConfirmation } = useDialogs();
   const { isDirty } = useFormState({ control: form.control });
-  const isFinished = useRef(false);
-
-  function askToDiscard(): Promise<boolean> {
-    return askConfirmation({
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    });
-  }
-
-  usePreventRemove(isDirty, ({ data }) => {
-    if (isFinished.current) navigation.dispatch(data.action);
-    else void askToDiscard().then(isConfirmed => isConfirmed && navigation.dispatch(data.action));
-  });
+  // The form's own write may delete its record, so this stays true until the page has closed.
+  const [isWriting, setIsWriting] = useState(false);
+  const showsMissingPage = isRecordMissing && !isWriting;
+  const markSaved = useDiscardGuard(isDirty && !showsMissingPage);
 
   async function finishAfter(action: () => Promise<boolean>): Promise<void> {
-    if (isFinished.current || !(await action())) return;
-    isFinished.current = true;
+    if (isWriting) return;
+    setIsWriting(true);
+    if (!(await action())) return setIsWriting(false);
+    markSaved();
     if (onFinished) onFinished();
     else if (navigation.isFocused()) navigation.goBack();
   }
@@ -71,6 +62,7 @@ export default function FormPage<Values extends FieldValues, Output>({
     form.handleSubmit(output => finishAfter(() => onSubmit(output)))(),
   );
 
+  if (showsMissingPage) return <MissingRecordPage />;
   return (
     <StackPage
       isTask

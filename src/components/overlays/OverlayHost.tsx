@@ -54,7 +54,9 @@ export default function OverlayHost({ children }: Props) {
 
   return (
     <OverlayContext value={overlays}>
+      {/* A flattened view would be created when it is hidden, which reparents the navigator. */}
       <View
+        collapsable={false}
         aria-hidden={progress !== null || (sheet !== null && !sheet.isClosing)}
         style={styles.content}
       >

@@ -94,6 +94,7 @@ export default function DatedValueForm({
   return (
     <FormPage
       form={form}
+      isRecordMissing={stored?.deleted}
       title={t(stored ? `${kind}.edit` : `${kind}.update`)}
       subtitle={name}
       submitLabel={t(`${kind}.save`)}

@@ -8,6 +8,7 @@ import {
   type AssetFormOutput,
   type AssetFormValues,
 } from '../../components/assets/assetFormSchema';
+import { getAssetKind } from '../../components/assets/assetPresentation';
 import Banner from '../../components/common/Banner';
 import Card from '../../components/common/Card';
 import Columns from '../../components/common/Columns';
@@ -64,12 +65,20 @@ export default function AssetFormScreen({ navigation, route }: ScreenProps<'Asse
       !(await confirmPrices([{ name: asset.name, currency, lastValue, newValue: asset.price }]))
     )
       return false;
-    return reportResult(await saveAsset(context, { ...asset, id }), t('assets.saved'));
+    // The form has no field for the symbol of cash or a loan, nor for the type of a loan.
+    const isSameMonetaryKind = !hasPrice && stored && getAssetKind(stored.asset) === kind;
+    const { symbol, customType } = isSameMonetaryKind ? stored.asset : asset;
+    const result = await saveAsset(context, { ...asset, id, symbol, customType });
+    if (result.ok || result.failure.code !== 'assetLimit')
+      return reportResult(result, t('assets.saved'));
+    navigation.navigate('Upgrade', { isAtAssetLimit: true });
+    return false;
   }
 
   return (
     <FormPage
       form={form}
+      isRecordMissing={route.params && !stored}
       title={t(route.params ? 'assets.edit' : 'assets.add')}
       subtitle={stored?.asset.name}
       submitLabel={t('assets.save')}

@@ -12,6 +12,7 @@ import ColumnMappingCard from '../../components/csv/ColumnMappingCard';
 import ImportPreview from '../../components/csv/ImportPreview';
 import PreviewRow, { type PreviewItem } from '../../components/csv/PreviewRow';
 import QuestionCard from '../../components/csv/QuestionCard';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useDialogs } from '../../components/overlays/useDialogs';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { describeCsvFailure } from '../../i18n/describeCsv';
@@ -31,6 +32,7 @@ export default function CsvImportScreen({ navigation, route }: ScreenProps<'CsvI
   const context = useServiceContext();
   const { reportResult, runWithProgress, showMessage, showToast } = useDialogs();
   const { choices, plan, questions, openKeys, changeChoices } = useCsvPlan(table, initialPlan);
+  const markSaved = useDiscardGuard(Object.keys(choices).length > 0);
   const choicesProps = { choices, onChange: changeChoices };
   const preview = plan.status === 'preview' ? plan.preview : null;
   const [chosenList, setChosenList] = useState<(typeof LISTS)[number]>('skipped');
@@ -56,6 +58,7 @@ export default function CsvImportScreen({ navigation, route }: ScreenProps<'CsvI
         message: describeCsvFailure(localizer, result.failure),
       });
     showToast(t('csv.imported', { count: result.value.tradeCount }));
+    markSaved();
     navigation.popTo('Tabs', { screen: 'Overview' });
   });
 

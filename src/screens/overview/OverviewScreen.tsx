@@ -105,7 +105,6 @@ export default function OverviewScreen() {
     >
       <ScrollView
         ref={scrollView}
-        testID="overview"
         contentContainerStyle={pageStyles.scrollContent}
         refreshControl={
           <RefreshControl

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useBusyAction } from '../../hooks/useBusyAction';
-import { refreshPrices, type RefreshOutcome } from '../../services/refreshPrices';
+import { getRefreshUsage, refreshPrices, type RefreshOutcome } from '../../services/refreshPrices';
 import { useLocalizer } from '../../store/FormatterContext';
 import { useOverlays } from '../../store/OverlayContext';
-import { useServiceContext } from '../../store/ServicesContext';
+import { usePortfolio, useServiceContext, useSettings } from '../../store/ServicesContext';
+
+type Trigger = 'button' | 'pull';
 
 /** Runs a refresh. `problem` holds an outcome that needs explaining, until it is dismissed. */
 export function usePriceRefresh() {
@@ -12,6 +14,7 @@ export function usePriceRefresh() {
   const navigation = useNavigation();
   const context = useServiceContext();
   const { showToast } = useOverlays();
+  const { usedCount, limit } = getRefreshUsage(useSettings(), usePortfolio().today);
   const [problem, setProblem] = useState<RefreshOutcome | null>(null);
 
   async function refresh(): Promise<void> {
@@ -25,10 +28,25 @@ export function usePriceRefresh() {
     setProblem(isFine ? null : outcome);
   }
 
+  // One action serves both triggers, so that they cannot overlap and count twice.
+  const action = useBusyAction(refresh);
+  const [activeTrigger, setActiveTrigger] = useState<Trigger>('button');
+
+  function bindTrigger(trigger: Trigger) {
+    return {
+      isBusy: action.isBusy && activeTrigger === trigger,
+      run: () => {
+        setActiveTrigger(trigger);
+        action.run();
+      },
+    };
+  }
+
+  const isLimitLifted = problem?.status === 'limitReached' && usedCount < limit;
   return {
-    byButton: useBusyAction(refresh),
-    byPull: useBusyAction(refresh),
-    problem,
+    byButton: bindTrigger('button'),
+    byPull: bindTrigger('pull'),
+    problem: isLimitLifted ? null : problem,
     dismissProblem: () => setProblem(null),
   };
 }

@@ -79,6 +79,7 @@ function PlanCatchUpScreen({
   return (
     <FormPage
       form={form}
+      isRecordMissing={portfolio.records.plans.get(plan.id)?.deleted}
       title={t('plans.catchUp')}
       subtitle={`${name} · ${t(`plans.schedules.${plan.frequency}`, { amount: formatMoney(plan.amount, { currency }) })}`}
       submitLabel={loggedCount > 0 ? t('plans.logCount', { count: loggedCount }) : t('common.save')}

@@ -78,6 +78,7 @@ function PlanFormScreen({
   return (
     <FormPage
       form={form}
+      isRecordMissing={stored?.deleted}
       title={t(stored ? 'plans.edit' : 'plans.add')}
       subtitle={asset.name}
       submitLabel={t('plans.save')}

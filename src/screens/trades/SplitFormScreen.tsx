@@ -58,6 +58,7 @@ function SplitFormScreen({
   return (
     <FormPage
       form={form}
+      isRecordMissing={stored?.deleted}
       title={t(stored ? 'splits.edit' : 'splits.record')}
       subtitle={asset.name}
       submitLabel={t('splits.save')}

@@ -80,6 +80,7 @@ function TradeFormScreen({ route, portfolio, position }: ScreenProps<'TradeForm'
     const next = suggestPriceAndRate(source, tradeDate, currency);
     const replacesPrice = unitPrice === suggested.unitPrice;
     const replacesRate = usdRate === suggested.usdRate || isNewCurrency;
+    form.clearErrors();
     if (replacesPrice) form.setValue('unitPrice', next.unitPrice);
     if (replacesRate) form.setValue('usdRate', next.usdRate);
     setSuggested({
@@ -130,6 +131,7 @@ function TradeFormScreen({ route, portfolio, position }: ScreenProps<'TradeForm'
   return (
     <FormPage
       form={form}
+      isRecordMissing={stored?.deleted}
       title={t(stored ? 'trades.edit' : 'trades.log')}
       subtitle={t(asset.isLiability ? 'trades.owing' : 'trades.holding', {
         name: asset.name,
@@ -146,6 +148,7 @@ function TradeFormScreen({ route, portfolio, position }: ScreenProps<'TradeForm'
           label={t('trades.side')}
           isLabelHidden
           choices={sides}
+          onChange={() => form.clearErrors()}
         />
         <DateField
           control={control}
