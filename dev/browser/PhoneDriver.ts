@@ -10,7 +10,7 @@ export const PREVIEW_TODAY = '2026-09-15';
 const ACTION_TIMEOUT_MS = 20_000;
 const LOAD_TIMEOUT_MS = 120_000;
 
-export type PhoneOptions = {
+type PhoneOptions = {
   width?: number;
   height?: number;
   locale?: string;

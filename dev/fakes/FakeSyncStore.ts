@@ -22,11 +22,11 @@ export const SYNC_MODES = [
   'failure',
   'stalled',
 ] as const;
-export type SyncMode = (typeof SYNC_MODES)[number];
+type SyncMode = (typeof SYNC_MODES)[number];
 
 type SyncMethod = keyof SyncStore;
 
-export type SyncFault = {
+type SyncFault = {
   method: SyncMethod;
   error: SyncError;
   /** The server executes the request, and only the response is lost. */

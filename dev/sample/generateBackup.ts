@@ -8,7 +8,7 @@ export const WORKLOAD_SIZES = {
   extreme: { assetCount: 200, yearCount: 30, tradeCount: 100_000 },
 };
 
-export type BackupProfile = 'sample' | keyof typeof WORKLOAD_SIZES;
+type BackupProfile = 'sample' | keyof typeof WORKLOAD_SIZES;
 
 /** Returns the text of a backup file whose history ends on `today`. A seed always gives the same. */
 export function generateBackup(profile: BackupProfile, seed: number, today: string): string {

@@ -5,7 +5,7 @@ import { PortfolioBuilder } from './PortfolioBuilder';
 import type { PriceCurve } from './priceCurve';
 import { drawNormal } from './random';
 
-export type WorkloadSize = { assetCount: number; yearCount: number; tradeCount: number };
+type WorkloadSize = { assetCount: number; yearCount: number; tradeCount: number };
 
 const QUANTITY_DECIMALS: Record<AssetClass, number> = { crypto: 8, stock: 4, custom: 2 };
 const ASSETS_PER_EUR_ASSET = 5;

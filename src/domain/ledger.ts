@@ -48,7 +48,7 @@ export type Ledger = LedgerTotals & {
   realizedEntries: readonly RealizedEntry[];
 };
 
-export function createEmptyLedger(assetId: string): Ledger {
+function createEmptyLedger(assetId: string): Ledger {
   return {
     assetId,
     quantity: '0',

@@ -8,7 +8,7 @@ import { listSales, sumRealizedEntries, type Sale } from './sales';
 
 export type RankedSale = Sale & { gainUsd: Decimal };
 
-export type Milestones = {
+type Milestones = {
   allTimeHigh: { date: string; valueUsd: string } | null;
   bestTrade: RankedSale | null;
   worstTrade: RankedSale | null;

@@ -43,10 +43,7 @@ export function getValuationDate({
 }
 
 /** Lists the holdings that count in totals: those whose currency has a rate. */
-export function listValuedHoldings({
-  holdings,
-  rates,
-}: Pick<Portfolio, 'holdings' | 'rates'>): Holding[] {
+function listValuedHoldings({ holdings, rates }: Pick<Portfolio, 'holdings' | 'rates'>): Holding[] {
   return [...holdings.values()].filter(holding => hasRate(rates, holding.asset.currency));
 }
 

@@ -10,7 +10,7 @@ import { findPrice } from './prices';
 import { findValuationRate } from './rates';
 import { getTradeAmountUsd } from './tradeAmounts';
 
-export type PriceSeries = DailySeries & { sellIndexes: readonly number[] };
+type PriceSeries = DailySeries & { sellIndexes: readonly number[] };
 
 /** Returns the USD rate of the asset's currency at a buy, which converts that lot's cost back. */
 function getRateAtBuy(

@@ -20,7 +20,7 @@ import type { RecordKind, RecordTypes } from './records';
 import { fail, succeed, type Result } from './result';
 
 export type FieldFailure = { code: 'invalidField'; field: string; reason: FieldError };
-export type RecordSchemas = { [Kind in RecordKind]: z.ZodType<RecordTypes[Kind]> };
+type RecordSchemas = { [Kind in RecordKind]: z.ZodType<RecordTypes[Kind]> };
 
 const deleted = z.boolean().default(false);
 const metadata = { id: idSchema, createdAt: timestampSchema, updatedAt: timestampSchema, deleted };

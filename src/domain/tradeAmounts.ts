@@ -2,10 +2,10 @@ import { Decimal } from './decimal';
 import { memoizeByIdentity } from './memoize';
 import type { Trade } from './records';
 
-export type TradeTerms = Pick<Trade, 'side' | 'quantity' | 'unitPrice' | 'fee' | 'usdRate'>;
+type TradeTerms = Pick<Trade, 'side' | 'quantity' | 'unitPrice' | 'fee' | 'usdRate'>;
 
 /** A stored trade's decimals, which the ledger and the daily totals both need. */
-export type ParsedTrade = {
+type ParsedTrade = {
   quantity: Decimal;
   unitPrice: Decimal;
   /** A buy's cost or a sell's proceeds; negative for a liability. */

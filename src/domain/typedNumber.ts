@@ -16,7 +16,7 @@ function toAsciiDigit(digit: string): string {
  * decimal one, except that "1,234" and "1.234" follow `regionSeparator`. Text that is not a number
  * comes back in a form that `decimalSchema` rejects.
  */
-export function normalizeTypedNumber(text: string, regionSeparator: string): string {
+function normalizeTypedNumber(text: string, regionSeparator: string): string {
   const compact = text
     .normalize('NFKC')
     .replace(/[\s'’]/g, '')

@@ -8,7 +8,7 @@ import { splitQuantity } from './splits';
 import { parseTrade } from './tradeAmounts';
 
 /** What one day did to the value of one holding, in the asset's currency. */
-export type ValueChange = {
+type ValueChange = {
   date: string;
   /** The change in the value of the units held the day before. */
   marketChange: Decimal;

@@ -7,6 +7,7 @@ import type { Locale } from './locale';
 export const HIDDEN_AMOUNT = '••••';
 const MINUS = '−';
 const MAX_PERCENT = 9999;
+const RATE_DECIMAL_PLACES = 4;
 const QUANTITY_DECIMAL_PLACES = 8;
 /** Keeps a tiny price or quantity, such as 0.00000003, from rounding to zero. */
 const MIN_SIGNIFICANT_DIGITS = 4;
@@ -103,9 +104,13 @@ export function createNumberFormats({ language, tag }: Locale, areAmountsHidden:
     );
   }
 
-  function formatQuantity(quantity: DecimalValue): string {
-    const value = new Decimal(quantity);
-    return formatDigits(value.decimalPlaces(getSignificantPlaces(value, QUANTITY_DECIMAL_PLACES)));
+  /** Shows up to eight decimal places, and more for a tiny value. */
+  function formatFraction(fraction: DecimalValue, minPlaces: number): string {
+    const value = new Decimal(fraction);
+    return formatDigits(
+      value.decimalPlaces(getSignificantPlaces(value, QUANTITY_DECIMAL_PLACES)),
+      minPlaces,
+    );
   }
 
   function formatPercent(percentage: number, { isSigned = false, decimalPlaces = 2 } = {}): string {
@@ -128,11 +133,12 @@ export function createNumberFormats({ language, tag }: Locale, areAmountsHidden:
     formatGain: maskIfHidden((amount: DecimalValue) => formatMoney(amount, { isSigned: true })),
     formatPrice: maskIfHidden(formatPrice),
     formatCompactMoney: maskIfHidden(formatCompactMoney),
-    formatQuantity: maskIfHidden(formatQuantity),
+    formatQuantity: maskIfHidden((quantity: DecimalValue) => formatFraction(quantity, 0)),
     formatExactQuantity: maskIfHidden((quantity: DecimalValue) =>
       formatDigits(new Decimal(quantity)),
     ),
-    formatRate: (usdPerUnit: DecimalValue) => addCurrency(formatQuantity(usdPerUnit), USD),
+    formatRate: (usdPerUnit: DecimalValue) =>
+      addCurrency(formatFraction(usdPerUnit, RATE_DECIMAL_PLACES), USD),
     formatCount: (count: number) => formatDigits(new Decimal(count)),
     formatPercent,
     /** Hermes has no `DisplayNames`, so the name is taken from a formatted amount. */

@@ -7,8 +7,9 @@ import type { Failure } from './failures';
 import { runMutation, type MutationBase } from './mutation';
 import { draftRecord } from './recordDrafts';
 import type { ServiceContext } from './ServiceContext';
+import { createTradesMutation, type TradeInput } from './trades';
 
-export type PlanInput = Pick<Plan, 'id' | 'assetId' | 'amount' | 'fee' | 'frequency' | 'startDate'>;
+type PlanInput = Pick<Plan, 'id' | 'assetId' | 'amount' | 'fee' | 'frequency' | 'startDate'>;
 
 /** A changed schedule starts after the last logged date, so that it does not reopen the past. */
 function getDueFromDate(input: PlanInput, stored: Plan | undefined, portfolio: Portfolio): string {
@@ -71,17 +72,41 @@ export function setPlanPaused(
   }));
 }
 
+function addSkippedDates(plan: Plan, dates: readonly string[], portfolio: Portfolio): Plan {
+  const skippedDates = [...new Set([...plan.skippedDates, ...dates])];
+  // Moving `dueFromDate` up to the first open date keeps the list of skipped dates short.
+  const { dueDates } = getPlanDates({ ...plan, skippedDates }, portfolio);
+  const dueFromDate = dueDates[0] ?? addDays(portfolio.today, 1);
+  return { ...plan, dueFromDate, skippedDates: skippedDates.filter(date => date >= dueFromDate) };
+}
+
 export function skipPlanDates(
   context: ServiceContext,
   planId: string,
   dates: readonly string[],
 ): Promise<Result<null, Failure>> {
-  return changePlan(context, planId, (plan, { portfolio }) => {
-    const skippedDates = [...new Set([...plan.skippedDates, ...dates])];
-    // Moving `dueFromDate` up to the first open date keeps the list of skipped dates short.
-    const { dueDates } = getPlanDates({ ...plan, skippedDates }, portfolio);
-    const dueFromDate = dueDates[0] ?? addDays(portfolio.today, 1);
-    return { ...plan, dueFromDate, skippedDates: skippedDates.filter(date => date >= dueFromDate) };
+  return changePlan(context, planId, (plan, { portfolio }) =>
+    addSkippedDates(plan, dates, portfolio),
+  );
+}
+
+export type CatchUp = { trades: TradeInput[]; skippedDates: string[] };
+
+/** Logs some missed dates and skips others, in one transaction. */
+export function catchUpPlan(
+  context: ServiceContext,
+  planId: string,
+  { trades, skippedDates }: CatchUp,
+): Promise<Result<null, Failure>> {
+  return runMutation<Failure>(context, base => {
+    const plan = base.portfolio.records.plans.get(planId);
+    if (!plan || plan.deleted) return fail({ code: 'notFound' });
+    const mutation = createTradesMutation(base, plan.assetId, trades);
+    if (!mutation.ok || skippedDates.length === 0) return mutation;
+    const plans = [
+      stampRecord(addSkippedDates(plan, skippedDates, base.portfolio), base.now, plan),
+    ];
+    return succeed({ ...mutation.value, records: { ...mutation.value.records, plans } });
   });
 }
 

@@ -2,7 +2,7 @@ import { markDeleted, type Split } from '../domain/records';
 import { fail, succeed, type Result } from '../domain/result';
 import { getSplitEventKey } from '../domain/splits';
 import type { Failure } from './failures';
-import { findAnyHoldingsViolation } from './holdingsRule';
+import { findHoldingsViolation } from './holdingsRule';
 import { runMutation, type MutationBase } from './mutation';
 import { draftRecord, type RecordInput } from './recordDrafts';
 import type { ServiceContext } from './ServiceContext';
@@ -30,7 +30,7 @@ export function saveSplit(
     if (!split.ok) return split;
     return succeed({
       records: { splits: [...markSplitDeleted(base, input.id), split.value] },
-      findViolation: next => findAnyHoldingsViolation(base.portfolio, next),
+      findViolation: next => findHoldingsViolation(base.portfolio, next),
     });
   });
 }

@@ -3,39 +3,33 @@ import { countTrades } from '../domain/portfolio';
 import { markDeleted } from '../domain/records';
 import { fail, succeed, type Result } from '../domain/result';
 import type { Failure } from './failures';
-import { findAnyHoldingsViolation } from './holdingsRule';
-import { runMutation } from './mutation';
+import { findHoldingsViolation } from './holdingsRule';
+import { runMutation, type Mutation, type MutationBase } from './mutation';
 import { draftRecords, type RecordInput } from './recordDrafts';
 import type { ServiceContext } from './ServiceContext';
 import { markSplitDeleted } from './splits';
 
 export type TradeInput = RecordInput<'trades'>;
 
-/** Adds or replaces trades of one asset in one transaction. The caller chooses each id. */
-export function saveTrades(
-  context: ServiceContext,
+/** Validates new or replacing trades of one asset. The caller chooses each id. */
+export function createTradesMutation(
+  base: MutationBase,
   assetId: string,
-  inputs: readonly Omit<TradeInput, 'assetId'>[],
-): Promise<Result<null, Failure>> {
-  return runMutation<Failure>(context, base => {
-    const { portfolio } = base;
-    if (!portfolio.holdings.has(assetId)) return fail({ code: 'notFound' });
-    const added = inputs.filter(({ id }) => portfolio.records.trades.get(id)?.deleted ?? true);
-    if (added.length > 0 && countTrades(portfolio) + added.length > MAX_TRADE_COUNT)
-      return fail({ code: 'tradeLimit' });
-    const trades = draftRecords(
-      base,
-      'trades',
-      inputs.map(input => ({ ...input, assetId })),
-    );
-    if (!trades.ok) return trades;
+  inputs: readonly TradeInput[],
+): Result<Mutation<Failure>, Failure> {
+  const { portfolio } = base;
+  if (!portfolio.holdings.has(assetId)) return fail({ code: 'notFound' });
+  const added = inputs.filter(({ id }) => portfolio.records.trades.get(id)?.deleted ?? true);
+  if (added.length > 0 && countTrades(portfolio) + added.length > MAX_TRADE_COUNT)
+    return fail({ code: 'tradeLimit' });
+  const trades = draftRecords(base, 'trades', inputs);
+  if (!trades.ok) return trades;
 
-    // A new buy is never refused, even if it validates a flagged sell at the expense of a later one.
-    const onlyAddsBuys = added.filter(({ side }) => side === 'buy').length === inputs.length;
-    return succeed({
-      records: { trades: trades.value },
-      findViolation: next => (onlyAddsBuys ? null : findAnyHoldingsViolation(portfolio, next)),
-    });
+  // A new buy is never refused, even if it validates a flagged sell at the expense of a later one.
+  const onlyAddsBuys = added.filter(({ side }) => side === 'buy').length === inputs.length;
+  return succeed({
+    records: { trades: trades.value },
+    findViolation: next => (onlyAddsBuys ? null : findHoldingsViolation(portfolio, next)),
   });
 }
 
@@ -43,7 +37,7 @@ export function saveTrade(
   context: ServiceContext,
   input: TradeInput,
 ): Promise<Result<null, Failure>> {
-  return saveTrades(context, input.assetId, [input]);
+  return runMutation(context, base => createTradesMutation(base, input.assetId, [input]));
 }
 
 /** Deletes a trade or a split, unless that would make a later sell exceed holdings. */
@@ -61,7 +55,7 @@ export function deleteLedgerEvent(
         'side' in record
           ? { trades: [markDeleted(record, now)] }
           : { splits: markSplitDeleted(base, id) },
-      findViolation: next => findAnyHoldingsViolation(portfolio, next),
+      findViolation: next => findHoldingsViolation(portfolio, next),
     });
   });
 }

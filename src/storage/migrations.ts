@@ -2,7 +2,7 @@ import type { SqlDriver } from '../platform/SqlDriver';
 import { NewerDatabaseError } from './Repository';
 
 /** The statements that produce one schema version from the one before. */
-export type Migration = readonly string[];
+type Migration = readonly string[];
 
 // There are no foreign keys: sync may deliver a trade before its asset.
 const VERSION_1: Migration = [

@@ -10,6 +10,7 @@ export const sizes = {
   input: 48,
   button: 50,
   row: 56,
+  rowLabel: 96,
   header: 54,
   tabBar: 52,
   dot: 7,
@@ -17,6 +18,7 @@ export const sizes = {
   icon: 18,
   largeIcon: 22,
   chart: 150,
+  chartReadout: 104,
   donut: 116,
   mark: 72,
 } as const;

@@ -8,6 +8,7 @@ import {
   getButton,
   getField,
   getFigure,
+  getTab,
   listAlerts,
   listRowTexts,
   openAssetRow,
@@ -193,7 +194,7 @@ describe('cash and loans', () => {
     await fillFields({ Amount: '500' });
 
     expect(getFigure('You deposit')).toBe('$500.00');
-    expect(screen.getByRole('tab', { name: 'Withdraw' })).toBeOnTheScreen();
+    expect(getTab('Withdraw')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Unit price')).toBeNull();
   });
 
@@ -202,7 +203,7 @@ describe('cash and loans', () => {
       assets: [createLoan({ name: 'Mortgage', symbol: null })],
       trades: [createBuy('2025-06-02', 1000, 1, { assetId: 'loan' })],
     });
-    expect(screen.getByRole('tab', { name: 'Borrow' })).toBeSelected();
+    expect(getTab('Borrow')).toBeSelected();
     await selectTab('Repay');
     await fillFields({ Amount: '400' });
     await pressButtons('Save trade');

@@ -1,5 +1,11 @@
 import { getPlannedTradeId, listPlanStatuses } from '../../src/domain/plans';
-import { deletePlan, savePlan, setPlanPaused, skipPlanDates } from '../../src/services/plans';
+import {
+  catchUpPlan,
+  deletePlan,
+  savePlan,
+  setPlanPaused,
+  skipPlanDates,
+} from '../../src/services/plans';
 import { saveTrade } from '../../src/services/trades';
 import { getPortfolio } from '../support/contextState';
 import { openTestContext } from '../support/openTestContext';
@@ -76,4 +82,19 @@ it('keeps the logged trades of a deleted plan', async () => {
 it('refuses to change a deleted plan', async () => {
   await deletePlan(context, plan.id);
   expect((await setPlanPaused(context, plan.id, true)).failure).toEqual({ code: 'notFound' });
+});
+
+describe('catching up', () => {
+  const firstBuy = createBuy('2025-06-01', 1, 50, { id: getPlannedTradeId(plan.id, '2025-06-01') });
+
+  it('logs some dates and skips others', async () => {
+    await catchUpPlan(context, plan.id, { trades: [firstBuy], skippedDates: ['2025-06-08'] });
+    expect(listDueDates()).toEqual(['2025-06-15']);
+  });
+
+  it('changes nothing when one trade is invalid', async () => {
+    const trades = [firstBuy, createBuy('2025-06-15', 0, 50)];
+    await catchUpPlan(context, plan.id, { trades, skippedDates: ['2025-06-08'] });
+    expect(listDueDates()).toEqual(['2025-06-01', '2025-06-08', '2025-06-15']);
+  });
 });

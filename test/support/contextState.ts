@@ -1,8 +1,5 @@
 import { summarizePortfolio } from '../../src/domain/summary';
 import { exportBackup } from '../../src/services/backup/exportBackup';
-import { importBackup } from '../../src/services/backup/importBackup';
-import { parseBackup } from '../../src/services/backup/parseBackup';
-import { getToday } from '../../src/services/ServiceContext';
 import { TABLES } from '../../src/storage/tables';
 import { createAsset } from './records';
 
@@ -30,10 +27,7 @@ export async function exportText(context) {
   return context.dependencies.files.sharedFiles.at(-1).text;
 }
 
-export async function importText(context, text) {
-  const backup = await parseBackup(text, getToday(context));
-  return backup.ok ? importBackup(context, backup.value) : backup;
-}
+export { restoreBackupText as importText } from '../../dev/sample/restoreBackupText';
 
 /** Reads every table, with its rows in key order. */
 export async function readAllTables(repository) {

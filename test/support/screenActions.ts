@@ -4,6 +4,11 @@ import { settleApp } from './launchApp';
 
 const DATE_PARTS = /^\w{3}, (\w{3}) \d+, (\d{4})$/;
 
+/** On iOS a tab has the role of a button, inside a tab list. */
+function isTab(element) {
+  return element !== null && (element.props.role === 'tablist' || isTab(element.parent));
+}
+
 export function getButton(name) {
   return screen.getByRole('button', { name });
 }
@@ -45,8 +50,12 @@ export async function pressButtons(...names) {
   for (const name of names) await fireAndSettle(getButton(name), 'press');
 }
 
+export function getTab(name) {
+  return screen.getAllByRole('button', { name }).find(isTab);
+}
+
 export function selectTab(name) {
-  return fireAndSettle(screen.getByRole('tab', { name }), 'press');
+  return fireAndSettle(getTab(name), 'press');
 }
 
 export function selectChip(name) {

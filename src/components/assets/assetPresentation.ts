@@ -3,7 +3,7 @@ import { isCash, type Asset, type CustomType } from '../../domain/records';
 import type { DecimalValue } from '../../domain/decimal';
 import type { Localizer } from '../../i18n/formatter';
 
-export type AssetKind = 'crypto' | 'stock' | 'loan' | CustomType;
+type AssetKind = 'crypto' | 'stock' | 'loan' | CustomType;
 
 export function getAssetKind(
   asset: Pick<Asset, 'assetClass' | 'customType' | 'isLiability'>,

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     bottom: sizes.chart,
     left: -spacing.xs,
     right: -spacing.xs,
-    minHeight: sizes.row * 1.7,
+    minHeight: sizes.chartReadout,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

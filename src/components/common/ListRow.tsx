@@ -106,6 +106,6 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedBody: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
-  labels: { flex: 1 },
-  values: { maxWidth: '64%' },
+  labels: { flex: 1, minWidth: sizes.rowLabel },
+  values: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, MAX_BOXED_FONT_SCALE, radii, sizes, spacing, tintColor } from '../../theme';
-import type { ChoiceProps } from './choices';
+import { TAB_ROLE, type ChoiceProps } from './choices';
 import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
@@ -17,7 +17,7 @@ export default function SegmentedControl<Value extends string>({
         return (
           <Touchable
             key={choice.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             disabled={isDisabled && !isSelected}
             onPress={() => onChange(choice.value)}

@@ -11,7 +11,7 @@ type Props = {
 export default function Toggle({ label, isOn, onChange, isDisabled }: Props) {
   return (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       value={isOn}
       disabled={isDisabled}
       onValueChange={value => void onChange(value)}

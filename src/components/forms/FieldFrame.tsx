@@ -1,5 +1,6 @@
 import { use, useEffect, useRef, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { sizes, spacing } from '../../theme';
 import Caption from '../common/Caption';
 import LinkButton from '../common/LinkButton';
@@ -27,11 +28,11 @@ export default function FieldFrame({
   const frame = useRef<View>(null);
   const revealField = use(RevealFieldContext);
   useEffect(() => {
-    if (isFocused) revealField(frame.current);
+    if (!isFocused) return;
+    revealField(frame.current);
+    return () => revealField(null);
   }, [isFocused, errorMessage, revealField]);
-  useEffect(() => {
-    if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
-  }, [errorMessage]);
+  useAnnouncement(errorMessage);
 
   return (
     <View ref={frame} collapsable={false} style={styles.frame}>

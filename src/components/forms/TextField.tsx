@@ -53,7 +53,9 @@ export default function TextField<Values extends FieldValues>({
           {...inputProps}
           ref={inputRef}
           aria-label={label}
-          value={isValueHidden ? HIDDEN_AMOUNT : value}
+          // As text, the mask would leave the caret inside the number once that replaces it.
+          value={isValueHidden ? '' : value}
+          placeholder={isValueHidden ? HIDDEN_AMOUNT : inputProps.placeholder}
           onChangeText={setValue}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

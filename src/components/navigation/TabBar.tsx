@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme';
+import { TAB_ROLE } from '../common/choices';
 import ThemedText from '../common/ThemedText';
 import Touchable from '../common/Touchable';
 
@@ -30,7 +31,7 @@ export default function TabBar({ tabs, state, navigation, insets }: Props) {
         return (
           <Touchable
             key={label}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             aria-label={alert ? `${label}, ${alert}` : label}
             accessibilityShowsLargeContentViewer

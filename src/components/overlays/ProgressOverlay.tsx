@@ -8,7 +8,7 @@ export type Progress = { label: string; fraction: number | null };
 
 export default function ProgressOverlay({ label, fraction }: Progress) {
   return (
-    <View aria-modal style={[StyleSheet.absoluteFill, styles.backdrop]}>
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <Card accessible role="progressbar" aria-label={label} style={styles.card}>
         <ActivityIndicator color={colors.accent} size="large" />
         <ThemedText variant="bodyStrong" align="center">

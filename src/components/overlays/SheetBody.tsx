@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
 import ThemedText from '../common/ThemedText';
 
 type Props = { title: string; message?: string; children: ReactNode };
 
 export default function SheetBody({ title, message, children }: Props) {
+  useAnnouncement(title);
   return (
     <ScrollView
       alwaysBounceVertical={false}

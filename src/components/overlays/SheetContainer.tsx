@@ -46,7 +46,8 @@ export default function SheetContainer({ isClosing, onDismiss, onClosed, childre
   return (
     <View
       role="dialog"
-      aria-modal={!isClosing}
+      collapsable={false}
+      accessibilityViewIsModal={!isClosing}
       aria-hidden={isClosing}
       onAccessibilityEscape={onDismiss}
       style={StyleSheet.absoluteFill}

@@ -1,16 +1,17 @@
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { USD } from '../../domain/currencies';
+import type { CatchUp } from '../../services/plans';
 import { useLocalizer } from '../../store/FormatterContext';
 import { spacing } from '../../theme';
 import Columns from '../common/Columns';
 import LinkButton from '../common/LinkButton';
 import ThemedText from '../common/ThemedText';
 import DecimalField from '../forms/DecimalField';
-import type { CatchUpOutput, CatchUpValues } from './catchUpSchema';
+import type { CatchUpValues } from './catchUpSchema';
 
 type Props = {
-  control: Control<CatchUpValues, unknown, CatchUpOutput>;
+  control: Control<CatchUpValues, unknown, CatchUp>;
   index: number;
   date: string;
   currency: string;

@@ -4,12 +4,12 @@ import { deriveQuotient } from '../../domain/decimal';
 import { getPlannedTradeId } from '../../domain/plans';
 import type { Plan } from '../../domain/records';
 import type { TypedNumbers } from '../../hooks/useTypedNumbers';
+import type { CatchUp } from '../../services/plans';
 import type { TradeInput } from '../../services/trades';
 
 /** One row per missed date. A row without a price stays due, unless it is skipped. */
 export type CatchUpRow = { date: string; price: string; usdRate: string; isSkipped: boolean };
 export type CatchUpValues = { rows: CatchUpRow[] };
-export type CatchUpOutput = { trades: TradeInput[]; skippedDates: string[] };
 
 export function isLogged(row: CatchUpRow): boolean {
   return !row.isSkipped && row.price.trim() !== '';
@@ -23,7 +23,7 @@ export function createCatchUpSchema(
   const rowSchema = z
     .object({ date: z.string(), price: positiveSchema, usdRate: positiveSchema })
     .optional();
-  return z.custom<CatchUpValues>().transform(({ rows }, context): CatchUpOutput => {
+  return z.custom<CatchUpValues>().transform(({ rows }, context): CatchUp => {
     // A row that is not logged becomes undefined, which keeps the indexes in the issues' paths.
     const parsed = parseFields(
       z.object({ rows: z.array(rowSchema) }),

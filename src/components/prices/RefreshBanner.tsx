@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { listPositions } from '../../domain/positions';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { RefreshOutcome } from '../../services/refreshPrices';
 import { useLocalizer } from '../../store/FormatterContext';
 import { usePortfolio, useServiceContext } from '../../store/ServicesContext';
@@ -42,10 +43,12 @@ export default function RefreshBanner({ outcome, onDismiss }: Props) {
     navigation.navigate('UpdatePrices', { isOffline });
   }
 
+  const message = describeOutcome();
+  useAnnouncement(message);
   return (
     <Banner
       icon={isOffline ? WifiOff : undefined}
-      message={describeOutcome()}
+      message={message}
       actions={
         onDismiss && (
           <>

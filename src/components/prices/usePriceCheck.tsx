@@ -4,7 +4,7 @@ import { useLocalizer } from '../../store/FormatterContext';
 import ComparisonTable from '../common/ComparisonTable';
 import { useDialogs } from '../overlays/useDialogs';
 
-export type PriceChange = {
+type PriceChange = {
   name: string;
   currency: string;
   lastValue: DecimalValue | undefined;

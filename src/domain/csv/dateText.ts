@@ -3,7 +3,7 @@ import type { DateOrder } from './csvTypes';
 import { listLookupKeys, normalizeWords } from './words';
 
 /** One date if the text has one reading, else the valid date in each order that gives one. */
-export type DateText = string | Partial<Record<DateOrder, string>>;
+type DateText = string | Partial<Record<DateOrder, string>>;
 
 const MAX_TEXT_LENGTH = 80;
 const MONTH_NUMBERS = new Map(

@@ -2,7 +2,7 @@ import { Decimal } from '../decimal';
 import type { NumberStyle } from './csvTypes';
 
 /** A numeric cell. Each style holds the unsigned plain decimal, or null if it cannot read the cell. */
-export type NumberText = Record<NumberStyle, string | null> & {
+type NumberText = Record<NumberStyle, string | null> & {
   isNegative: boolean;
   /** The sign, code or word beside the digits. */
   unitText: string;

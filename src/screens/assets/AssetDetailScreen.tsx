@@ -1,4 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { describeAsset } from '../../components/assets/assetPresentation';
@@ -53,6 +54,10 @@ function AssetDetailScreen({
   const [listName, setListName] = useState<ListName>('trades');
   const items = useMemo(() => listItems(holding, listName), [holding, listName]);
   const hasPrices = !isAmountOnly(position) || (!isCash(asset) && holding.prices.length > 0);
+  const planStatuses = listPlanStatuses(portfolio).filter(status => status.asset.id === assetId);
+  const isBoughtRegularly = asset.assetClass !== 'custom' || asset.customType === 'fund';
+  const suggestsPlan =
+    isBoughtRegularly && planStatuses.length === 0 && !position.quantity.isZero();
   const openTrade = (tradeId: string) => navigation.navigate('TradeForm', { assetId, tradeId });
 
   function renderRow(item: Item) {
@@ -108,9 +113,17 @@ function AssetDetailScreen({
             <PositionWarnings positions={[position]} />
             <PositionCard portfolio={portfolio} position={position} />
             <PositionFigures portfolio={portfolio} position={position} />
-            <PlanList
-              statuses={listPlanStatuses(portfolio).filter(status => status.asset.id === assetId)}
-            />
+            <PlanList statuses={planStatuses} />
+            {suggestsPlan && (
+              <Card isFlush>
+                <ListRow
+                  icon={Repeat}
+                  title={t('plans.add')}
+                  hasChevron
+                  onPress={() => navigation.navigate('PlanForm', { assetId })}
+                />
+              </Card>
+            )}
             {(hasPrices || listName !== 'trades') && (
               <SegmentedControl
                 choices={LISTS.map(value => ({ value, label: t(`assets.lists.${value}`) }))}

@@ -12,15 +12,13 @@ import CatchUpDateRow from '../../components/plans/CatchUpDateRow';
 import {
   createCatchUpSchema,
   isLogged,
-  type CatchUpOutput,
   type CatchUpValues,
 } from '../../components/plans/catchUpSchema';
 import { findRateOnOrBefore } from '../../domain/rates';
 import { isAmountOnly } from '../../domain/tradeEntry';
 import { useTypedNumbers } from '../../hooks/useTypedNumbers';
 import type { ScreenProps } from '../../navigation/routes';
-import { skipPlanDates } from '../../services/plans';
-import { saveTrades } from '../../services/trades';
+import { catchUpPlan, type CatchUp } from '../../services/plans';
 import { useLocalizer } from '../../store/FormatterContext';
 import { useServiceContext } from '../../store/ServicesContext';
 
@@ -30,7 +28,7 @@ function PlanCatchUpScreen({
   position,
 }: ScreenProps<'PlanCatchUp'> & PositionProps) {
   const { plan, dueDates } = route.params;
-  const { id: assetId, name, currency } = position.asset;
+  const { name, currency } = position.asset;
   const { t, formatMoney } = useLocalizer();
   const context = useServiceContext();
   const numbers = useTypedNumbers();
@@ -47,7 +45,7 @@ function PlanCatchUpScreen({
       };
     }),
   );
-  const form = useForm<CatchUpValues, unknown, CatchUpOutput>({
+  const form = useForm<CatchUpValues, unknown, CatchUp>({
     defaultValues: { rows },
     resolver: zodResolver(createCatchUpSchema(plan, currency, numbers)),
   });
@@ -69,11 +67,10 @@ function PlanCatchUpScreen({
     );
   }
 
-  async function submit({ trades, skippedDates }: CatchUpOutput): Promise<boolean> {
-    if (!reportResult(await saveTrades(context, assetId, trades))) return false;
+  async function submit({ trades, skippedDates }: CatchUp): Promise<boolean> {
     const message =
       trades.length > 0 ? t('plans.logged', { count: trades.length }) : t('plans.skipped');
-    return reportResult(await skipPlanDates(context, plan.id, skippedDates), message);
+    return reportResult(await catchUpPlan(context, plan.id, { trades, skippedDates }), message);
   }
 
   return (

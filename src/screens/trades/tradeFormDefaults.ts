@@ -7,7 +7,7 @@ import type { Plan, Trade } from '../../domain/records';
 import { isAmountOnly, suggestUnitPrice } from '../../domain/tradeEntry';
 import type { TypedNumbers } from '../../hooks/useTypedNumbers';
 
-export type DefaultsSource = {
+type DefaultsSource = {
   portfolio: Portfolio;
   position: Position;
   numbers: TypedNumbers;

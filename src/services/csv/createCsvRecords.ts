@@ -4,7 +4,7 @@ import { getDatedKey, stampRecord } from '../../domain/records';
 import type { Asset, FxRate, Split, Trade } from '../../domain/records';
 import type { MutationBase } from '../mutation';
 
-export type CsvRecords = { assets: Asset[]; trades: Trade[]; splits: Split[]; fxRates: FxRate[] };
+type CsvRecords = { assets: Asset[]; trades: Trade[]; splits: Split[]; fxRates: FxRate[] };
 
 /** Stores the typed rate of a new asset's currency that no imported trade gives a rate. */
 function createFxRates(preview: CsvPreview, { portfolio, now, today }: MutationBase): FxRate[] {

@@ -1,6 +1,5 @@
 import type { CsvBlocker, CsvChoices, CsvPlan, CsvTable } from '../../domain/csv/csvTypes';
 import { planCsvImport } from '../../domain/csv/planCsvImport';
-import type { Portfolio } from '../../domain/portfolio';
 import { markDeleted, type UserRecord } from '../../domain/records';
 import { fail, succeed, type Result } from '../../domain/result';
 import type { HoldingsFailure, WriteFailure } from '../failures';
@@ -13,9 +12,9 @@ import { createCsvRecords } from './createCsvRecords';
 export type CsvImportFailure =
   CsvBlocker | HoldingsFailure | WriteFailure | { code: 'csvOpenQuestions' | 'csvBackupTooLarge' };
 
-export type CsvUndoFailure = HoldingsFailure | WriteFailure | { code: 'notFound' };
+type CsvUndoFailure = HoldingsFailure | WriteFailure | { code: 'notFound' };
 
-export type CsvImportSummary = { tradeCount: number; assetCount: number; skippedCount: number };
+type CsvImportSummary = { tradeCount: number; assetCount: number; skippedCount: number };
 
 type UndoDocument = { assetIds: string[]; tradeIds: string[]; splitIds: string[] };
 
@@ -28,18 +27,6 @@ function listLiveRecords<Type extends UserRecord>(
   ids: readonly string[],
 ): Type[] {
   return ids.flatMap(id => records.get(id) ?? []).filter(record => !record.deleted);
-}
-
-function findFirstViolation(
-  previous: Portfolio,
-  next: Portfolio,
-  changedRecords: readonly { assetId: string }[],
-): HoldingsFailure | null {
-  for (const assetId of new Set(changedRecords.map(record => record.assetId))) {
-    const violation = findHoldingsViolation(previous, next, assetId);
-    if (violation) return violation;
-  }
-  return null;
 }
 
 /** Plans against the published state. */
@@ -78,7 +65,7 @@ export async function importCsv(
       tradeIds: listIds(trades),
       splitIds: listIds(splits),
     };
-    const sellsAndSplits = [...trades.filter(({ side }) => side === 'sell'), ...splits];
+    const onlyAddsBuys = splits.length === 0 && trades.every(({ side }) => side === 'buy');
     return succeed({
       records,
       settings: { lastImport: { kind: 'csv', importedAt: now } },
@@ -90,7 +77,7 @@ export async function importCsv(
         },
       ],
       findViolation: next =>
-        findFirstViolation(portfolio, next, sellsAndSplits) ??
+        (onlyAddsBuys ? null : findHoldingsViolation(portfolio, next)) ??
         (exceedsBackupSize(next, preferences.language, now) ? { code: 'csvBackupTooLarge' } : null),
     });
   });
@@ -117,7 +104,7 @@ export function undoCsvImport(context: ServiceContext): Promise<Result<null, Csv
       },
       settings: { lastImport: null },
       writes: [{ table: 'importUndo', clear: true }],
-      findViolation: next => findFirstViolation(portfolio, next, [...trades, ...splits]),
+      findViolation: next => findHoldingsViolation(portfolio, next),
     });
   });
 }

@@ -8,7 +8,7 @@ import { isSameEntry } from './syncEntries';
 import { SyncCancelledError, SyncFailedError } from './syncErrors';
 import { canSync, SYNC_PROGRESS_RESET, type SyncSettings } from './syncSettings';
 
-export const REQUEST_TIMEOUT_MS = 120_000;
+const REQUEST_TIMEOUT_MS = 120_000;
 
 /**
  * System fields are archives several times the size of a record, so later entries do not keep them.

@@ -4,9 +4,9 @@ import { getRetryDelayMs } from './syncErrors';
 import type { SyncOutcome } from './syncRecords';
 import { canSync } from './syncSettings';
 
-export const CHANGE_DELAY_MS = 2000;
+const CHANGE_DELAY_MS = 2000;
 
-export type SyncScheduler = {
+type SyncScheduler = {
   /** Starts watching for changes. Returns a function that stops all timers. */
   start: () => () => void;
   /** Suspends the timers while a sync runs. */

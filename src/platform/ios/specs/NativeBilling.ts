@@ -1,11 +1,11 @@
 import { TurboModuleRegistry, type TurboModule } from 'react-native';
 
-export type StoreProduct = { displayPrice: string; periodUnit: string; periodUnitCount: number };
+type StoreProduct = { displayPrice: string; periodUnit: string; periodUnitCount: number };
 
 /** A transaction that StoreKit has verified. `expiresAt` is an ISO timestamp. */
 export type StoreTransaction = { productId: string; expiresAt?: string };
 
-export type StorePurchaseResult =
+type StorePurchaseResult =
   | { status: 'purchased'; transaction: StoreTransaction }
   | { status: 'cancelled' | 'pending' };
 
