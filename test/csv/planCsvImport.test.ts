@@ -195,3 +195,8 @@ describe('existing trades', () => {
     expect(planLines(lines, {}, { records }).trades).toHaveLength(2);
   });
 });
+
+test('a file with only a total is asked for the quantity alone', () => {
+  const { questions } = planLines(['Date,Total,Stack', '2024-01-15,$50,0.00125']);
+  expect(questions).toEqual([{ code: 'missingColumns', fields: ['quantity'] }]);
+});

@@ -3,14 +3,7 @@ import { deleteLedgerEvent, saveTrade } from '../../src/services/trades';
 import { getLedger } from '../support/buildTestPortfolio';
 import { getPortfolio, getTotalValue, SUCCESS } from '../support/contextState';
 import { openTestContext } from '../support/openTestContext';
-import {
-  ASSET_ID,
-  createAsset,
-  createBuy,
-  createPrice,
-  createSell,
-  createSplit,
-} from '../support/records';
+import { createAsset, createBuy, createPrice, createSell, createSplit } from '../support/records';
 
 const buy = createBuy('2025-06-01', 1, 100);
 const sell = createSell('2025-06-10', 1, 150);

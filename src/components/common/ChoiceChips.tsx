@@ -1,5 +1,6 @@
 import chunk from 'lodash-es/chunk';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { colors, MAX_BOXED_FONT_SCALE, radii, sizes, spacing, tintColor } from '../../theme';
 import type { Choice, ChoiceProps } from './choices';
 import ThemedText from './ThemedText';
@@ -17,12 +18,20 @@ export default function ChoiceChips<Value>({
   isDisabled,
   columnCount,
 }: Props<Value>) {
+  const scroller = useRef<ScrollView>(null);
+
+  /** Brings the selected chip of a scrolling row into view when the row first appears. */
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    scroller.current?.scrollTo({ x: Math.max(0, layout.x - layout.width * 2), animated: false });
+  }
+
   function renderChip(choice: Choice<Value>) {
     const isSelected = choice.value === value;
     return (
       <Touchable
         key={choice.label}
         role="radio"
+        onLayout={isSelected ? revealChip : undefined}
         aria-checked={isSelected}
         disabled={isDisabled && !isSelected}
         onPress={() => onChange(choice.value)}
@@ -43,6 +52,7 @@ export default function ChoiceChips<Value>({
   if (!columnCount) {
     return (
       <ScrollView
+        ref={scroller}
         horizontal
         role="radiogroup"
         showsHorizontalScrollIndicator={false}

@@ -2,7 +2,14 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { useIsTooWide } from '../../hooks/useIsTooWide';
 import { useLocalizer } from '../../store/FormatterContext';
-import { colors, sizes, spacing, type ColorName, type TextVariant } from '../../theme';
+import {
+  colors,
+  MAX_BOXED_FONT_SCALE,
+  sizes,
+  spacing,
+  type ColorName,
+  type TextVariant,
+} from '../../theme';
 import RowGroup from './RowGroup';
 import ThemedText from './ThemedText';
 
@@ -33,7 +40,13 @@ function Cell({
       {value === true ? (
         <Check color={colors[color]} size={sizes.icon} />
       ) : (
-        <ThemedText variant={variant} color={color} align="center" style={styles.cellText}>
+        <ThemedText
+          variant={variant}
+          color={color}
+          align="center"
+          maxFontSizeMultiplier={MAX_BOXED_FONT_SCALE}
+          style={styles.cellText}
+        >
           {value || '–'}
         </ThemedText>
       )}

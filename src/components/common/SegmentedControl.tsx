@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, MAX_BOXED_FONT_SCALE, radii, sizes, spacing, tintColor } from '../../theme';
 import { TAB_ROLE, type ChoiceProps } from './choices';
 import ThemedText from './ThemedText';
@@ -10,6 +11,7 @@ export default function SegmentedControl<Value extends string>({
   onChange,
   isDisabled,
 }: ChoiceProps<Value>) {
+  const isLargeText = useIsLargeText();
   return (
     <View role="tablist" style={styles.track}>
       {choices.map(choice => {
@@ -21,7 +23,7 @@ export default function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             disabled={isDisabled && !isSelected}
             onPress={() => onChange(choice.value)}
-            style={styles.target}
+            style={[styles.target, isLargeText ? styles.contentWidth : styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <ThemedText
@@ -48,7 +50,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     borderWidth: sizes.borderWidth,
   },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1, flexShrink: 1 },
+  target: { minHeight: sizes.touchTarget, padding: spacing.xs },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.tile - spacing.xs },
   selected: { backgroundColor: tintColor('accent', 0.16) },
 });

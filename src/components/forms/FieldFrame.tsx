@@ -1,6 +1,7 @@
 import { use, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { sizes, spacing } from '../../theme';
 import Caption from '../common/Caption';
 import LinkButton from '../common/LinkButton';
@@ -26,6 +27,7 @@ export default function FieldFrame({
   children,
 }: Props) {
   const frame = useRef<View>(null);
+  const isLargeText = useIsLargeText();
   const revealField = use(RevealFieldContext);
   useEffect(() => {
     if (!isFocused) return;
@@ -42,7 +44,7 @@ export default function FieldFrame({
             {label}
           </Caption>
           {labelAction && (
-            <View style={styles.labelAction}>
+            <View style={isLargeText ? styles.label : styles.labelAction}>
               <LinkButton {...labelAction} />
             </View>
           )}

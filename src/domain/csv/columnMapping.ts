@@ -70,7 +70,8 @@ export function listMissingFields(mapping: ColumnMapping): CsvField[] {
   const hasTotal = mapping.includes('total') || mapping.includes('subtotal');
   const missingAmounts = (['quantity', 'price'] as const).filter(isMissing);
   const hasAmounts = missingAmounts.length <= Number(hasTotal) || !exchangeFields.some(isMissing);
-  return [...(['date'] as const).filter(isMissing), ...(hasAmounts ? [] : missingAmounts)];
+  const requiredAmounts = hasTotal ? (['quantity'] as const) : missingAmounts;
+  return [...(['date'] as const).filter(isMissing), ...(hasAmounts ? [] : requiredAmounts)];
 }
 
 function mapByName(headers: readonly ParsedHeader[]): Mapping {

@@ -61,7 +61,7 @@ export const portfolio = {
     emptyMessage: 'Every day from your first trade on is kept here, with your milestones.',
     goToAssets: 'Go to Assets',
     sources: { auto: 'Recorded that day', backfill: 'From last known prices' },
-    dayChange: 'Gain that day',
+    dayChange: 'Change that day',
     buyDay: 'Buy day',
     peakToDate: 'Highest value so far',
     noTrades: 'No trades on this day.',
