@@ -7,6 +7,12 @@ export type SqlJsHooks = {
   afterCommit?: () => Promise<void>;
 };
 
+/** Binds text as UTF-8 bytes. sql.js would encode it in JavaScript, whereas op-sqlite does so natively. */
+function runStatement(database: Database, { sql, parameters = [] }: SqlStatement): void {
+  const byteArrays = parameters.map(text => new TextEncoder().encode(text));
+  database.run(sql.replaceAll('?', 'CAST(? AS TEXT)'), byteArrays);
+}
+
 /** Runs the app's SQL on SQLite compiled to WebAssembly. */
 export function createSqlJsDriver(database: Database, hooks: SqlJsHooks = {}): SqlDriver {
   return {
@@ -22,7 +28,7 @@ export function createSqlJsDriver(database: Database, hooks: SqlJsHooks = {}): S
       try {
         for (const statement of statements) {
           hooks.beforeStatement?.(statement);
-          database.run(statement.sql, statement.parameters);
+          runStatement(database, statement);
         }
         database.run('COMMIT');
       } catch (error) {

@@ -8,7 +8,7 @@ import { getDate } from './ordering';
 import { getValuationDate, type Portfolio } from './portfolio';
 import { findPrice } from './prices';
 import { findValuationRate } from './rates';
-import { getTradeAmountUsd } from './tradeAmounts';
+import { parseTrade } from './tradeAmounts';
 
 type PriceSeries = DailySeries & { sellIndexes: readonly number[] };
 
@@ -71,7 +71,7 @@ export function createPriceSeries(portfolio: Portfolio, holding: Holding): Price
       const tradeQuantity = Number(trade.quantity) * splitFactor;
       if (trade.side === 'buy') {
         quantity += tradeQuantity;
-        cost += toNativeCost(getTradeAmountUsd(trade, false).toNumber(), trade.id);
+        cost += toNativeCost(parseTrade(trade, false).amountUsd.toNumber(), trade.id);
       } else {
         // Doubles leave a remainder after a full sale.
         const isFullSale = tradeQuantity >= quantity * (1 - 1e-9);

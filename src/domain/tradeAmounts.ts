@@ -2,12 +2,14 @@ import { Decimal } from './decimal';
 import { memoizeByIdentity } from './memoize';
 import type { Trade } from './records';
 
-type TradeTerms = Pick<Trade, 'side' | 'quantity' | 'unitPrice' | 'fee' | 'usdRate'>;
+type TradeTerms = Pick<Trade, 'side' | 'quantity' | 'unitPrice' | 'fee'>;
 
 /** A stored trade's decimals, which the ledger and the daily totals both need. */
 type ParsedTrade = {
   quantity: Decimal;
   unitPrice: Decimal;
+  /** Quantity × unit price. */
+  gross: Decimal;
   /** A buy's cost or a sell's proceeds; negative for a liability. */
   amountUsd: Decimal;
 };
@@ -27,20 +29,17 @@ export function convertToUsd(amount: Decimal, usdPerUnit: string): Decimal {
 }
 
 /** Returns a buy's cost or a sell's proceeds in the trade's currency; negative for a liability. */
-export function getTradeAmount(trade: Omit<TradeTerms, 'usdRate'>, isLiability: boolean): Decimal {
+export function getTradeAmount(trade: TradeTerms, isLiability: boolean): Decimal {
   return applyFee(new Decimal(trade.quantity).times(trade.unitPrice), trade, isLiability);
-}
-
-export function getTradeAmountUsd(trade: TradeTerms, isLiability: boolean): Decimal {
-  return convertToUsd(getTradeAmount(trade, isLiability), trade.usdRate);
 }
 
 function createTradeParser(isLiability: boolean): (trade: Trade) => ParsedTrade {
   return memoizeByIdentity((trade: Trade) => {
     const quantity = new Decimal(trade.quantity);
     const unitPrice = new Decimal(trade.unitPrice);
-    const amount = applyFee(quantity.times(unitPrice), trade, isLiability);
-    return { quantity, unitPrice, amountUsd: convertToUsd(amount, trade.usdRate) };
+    const gross = quantity.times(unitPrice);
+    const amount = applyFee(gross, trade, isLiability);
+    return { quantity, unitPrice, gross, amountUsd: convertToUsd(amount, trade.usdRate) };
   });
 }
 

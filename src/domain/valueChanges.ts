@@ -4,6 +4,7 @@ import { getQuantityOnDate, type Holding } from './holding';
 import { countThroughDate, getDate } from './ordering';
 import { selectPrice } from './prices';
 import type { RateHistory } from './rates';
+import type { Trade } from './records';
 import { splitQuantity } from './splits';
 import { parseTrade } from './tradeAmounts';
 
@@ -48,39 +49,44 @@ export function listValueChanges(
   }
 
   let quantity = getQuantityOnDate(holding, baseDate);
-  const baseValue = quantity.times(getPrice(baseDate));
-  let value = baseValue;
+  let price = getPrice(baseDate);
+  const baseValue = quantity.times(price);
   const changes: ValueChange[] = [];
   for (let date = getNextDate(); date !== undefined && date <= endDate; date = getNextDate()) {
-    let openingQuantity = quantity;
-    let contributionUsd = ZERO;
+    const previousQuantity = quantity;
+    const previousPrice = price;
+    const dayTrades: Trade[] = [];
     for (
       let event = events[eventIndex];
       event && getDate(event) === date;
       event = events[++eventIndex]
     ) {
-      if (!('side' in event)) {
-        openingQuantity = quantity = splitQuantity(quantity, event);
-      } else if (!oversoldIds.has(event.id)) {
-        const { quantity: tradedQuantity, amountUsd } = parseTrade(event, asset.isLiability);
-        const isBuy = event.side === 'buy';
-        quantity = isBuy ? quantity.plus(tradedQuantity) : quantity.minus(tradedQuantity);
-        contributionUsd = addDecimals(contributionUsd, isBuy ? amountUsd : amountUsd.negated());
-        if (event === pricedTrades[pricedTradeIndex]) pricedTradeIndex++;
-      }
+      if (!('side' in event)) quantity = splitQuantity(quantity, event);
+      else if (!oversoldIds.has(event.id)) dayTrades.push(event);
+      if (event === pricedTrades[pricedTradeIndex]) pricedTradeIndex++;
     }
     if (prices[priceIndex]?.date === date) priceIndex++;
+    price = getPrice(date);
 
-    const price = getPrice(date);
-    const openingValue = openingQuantity.times(price);
-    const closingValue = quantity === openingQuantity ? openingValue : quantity.times(price);
-    changes.push({
-      date,
-      marketChange: openingValue.minus(value),
-      tradeChange: closingValue === openingValue ? ZERO : closingValue.minus(openingValue),
-      contributionUsd,
-    });
-    value = closingValue;
+    const marketChange =
+      quantity === previousQuantity
+        ? quantity.times(price.minus(previousPrice))
+        : quantity.times(price).minus(previousQuantity.times(previousPrice));
+    let tradeChange = ZERO;
+    let contributionUsd = ZERO;
+    for (const trade of dayTrades) {
+      const parsed = parseTrade(trade, asset.isLiability);
+      // A trade usually sets the day's price, and its value is then already known.
+      const value = price === parsed.unitPrice ? parsed.gross : parsed.quantity.times(price);
+      const isBuy = trade.side === 'buy';
+      quantity = isBuy ? quantity.plus(parsed.quantity) : quantity.minus(parsed.quantity);
+      tradeChange = addDecimals(tradeChange, isBuy ? value : value.negated());
+      contributionUsd = addDecimals(
+        contributionUsd,
+        isBuy ? parsed.amountUsd : parsed.amountUsd.negated(),
+      );
+    }
+    changes.push({ date, marketChange, tradeChange, contributionUsd });
   }
   return { baseValue, changes };
 }

@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null;
 
-export type SqlStatement = { sql: string; parameters?: SqlValue[] };
+export type SqlStatement = { sql: string; parameters?: string[] };
 
 export interface SqlDriver {
   /** Resolves the rows of one statement, keyed by column name. */

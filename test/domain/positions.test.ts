@@ -2,7 +2,7 @@ import { deriveQuotient } from '../../src/domain/decimal';
 import { listPositions } from '../../src/domain/positions';
 import { isStale, isSuspiciousChange } from '../../src/domain/prices';
 import { findRateOnOrBefore, findValuationRate } from '../../src/domain/rates';
-import { getTradeAmountUsd } from '../../src/domain/tradeAmounts';
+import { parseTrade } from '../../src/domain/tradeAmounts';
 import {
   buildTestPortfolio,
   createCash,
@@ -132,7 +132,7 @@ describe('positions', () => {
 
   it('restores the amount paid from a derived unit price', () => {
     const buy = createBuy('2025-01-01', 7, deriveQuotient('100', '7'));
-    expect(getTradeAmountUsd(buy, false).toFixed(2)).toBe('100.00');
+    expect(parseTrade(buy, false).amountUsd.toFixed(2)).toBe('100.00');
   });
 
   it('shows neither profit nor loss on a new loan', () => {

@@ -201,7 +201,8 @@ export const data = {
         'The file has too many rows. Evenpace holds up to {{tradeCount, number}} trades.',
       csvMalformedQuotes:
         'A quotation mark on line {{line}} is misplaced, so the rows after it can’t be read.',
-      csvNothingToImport: 'This file has no new trades. The reason for each row is below.',
+      csvNothingToImport:
+        'This file has no new trades. Each skipped row is listed with its reason.',
       csvOpenQuestions: 'Your assets changed while this file was open. Choose the file again.',
       csvBackupTooLarge:
         'With these trades your backup would be too large to restore. Nothing was changed.',
