@@ -1,7 +1,7 @@
 import uniqBy from 'lodash-es/uniqBy';
 import { addDays } from './dates';
 import { Decimal, isAboveZero, sumDecimals, ZERO } from './decimal';
-import { buildLedger, extendLedger, type Ledger, type LedgerEvent } from './ledger';
+import { buildLedger, extendLedger, getOversoldIds, type Ledger, type LedgerEvent } from './ledger';
 import {
   compareDates,
   compareText,
@@ -60,7 +60,7 @@ function assembleHolding(
   );
   const events = mergeEvents(trades, splits);
   const ledger = getLedger(events);
-  const oversoldIds = new Set(ledger.oversoldTrades.map(({ tradeId }) => tradeId));
+  const oversoldIds = getOversoldIds(ledger);
   const countedTrades =
     oversoldIds.size === 0 ? trades : trades.filter(trade => !oversoldIds.has(trade.id));
   const pricedTrades = countedTrades.filter(trade => isAboveZero(trade.unitPrice));

@@ -48,6 +48,10 @@ export type Ledger = LedgerTotals & {
   realizedEntries: readonly RealizedEntry[];
 };
 
+export function getOversoldIds(ledger: Ledger | undefined): Set<string> {
+  return new Set(ledger?.oversoldTrades.map(({ tradeId }) => tradeId));
+}
+
 function createEmptyLedger(assetId: string): Ledger {
   return {
     assetId,

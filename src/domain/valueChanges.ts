@@ -1,6 +1,7 @@
 import { getEarlierDate } from './dates';
 import { addDecimals, ZERO, type Decimal } from './decimal';
 import { getQuantityOnDate, type Holding } from './holding';
+import { getOversoldIds } from './ledger';
 import { countThroughDate, getDate } from './ordering';
 import { selectPrice } from './prices';
 import type { RateHistory } from './rates';
@@ -30,7 +31,7 @@ export function listValueChanges(
   endDate: string,
 ): { baseValue: Decimal; changes: ValueChange[] } {
   const { asset, events, prices, pricedTrades } = holding;
-  const oversoldIds = new Set(holding.ledger.oversoldTrades.map(({ tradeId }) => tradeId));
+  const oversoldIds = getOversoldIds(holding.ledger);
   // Each index is that of the first item not yet applied.
   let eventIndex = countThroughDate(events, baseDate);
   let priceIndex = countThroughDate(prices, baseDate);

@@ -1,3 +1,4 @@
+import { getOversoldIds } from '../domain/ledger';
 import { listChangedHoldings, type Portfolio } from '../domain/portfolio';
 import type { HoldingsFailure } from './failures';
 
@@ -10,9 +11,7 @@ export function findHoldingsViolation(
   next: Portfolio,
 ): HoldingsFailure | null {
   for (const { asset, ledger } of listChangedHoldings(next.holdings, previous.holdings)) {
-    const oversoldBefore = new Set(
-      previous.holdings.get(asset.id)?.ledger.oversoldTrades.map(({ tradeId }) => tradeId),
-    );
+    const oversoldBefore = getOversoldIds(previous.holdings.get(asset.id)?.ledger);
     for (const { tradeId, heldQuantity } of ledger.oversoldTrades) {
       const sell = next.records.trades.get(tradeId);
       if (sell && (!oversoldBefore.has(tradeId) || sell !== previous.records.trades.get(tradeId))) {

@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { listDayTrades } from '../../domain/archive';
 import type { Portfolio } from '../../domain/portfolio';
@@ -8,10 +8,16 @@ import { pageStyles } from '../common/pageStyles';
 import Stack from '../common/Stack';
 import TradeRow from '../trades/TradeRow';
 
-type Props = { portfolio: Portfolio; date: string; header: ReactNode; footer?: ReactNode };
+type Props = {
+  portfolio: Portfolio;
+  date: string;
+  header: ReactNode;
+  emptyContent?: ReactElement;
+  footer?: ReactNode;
+};
 
 /** Scrolls the trades of one day between a header and a footer. */
-export default function DayTradeList({ portfolio, date, header, footer }: Props) {
+export default function DayTradeList({ portfolio, date, header, emptyContent, footer }: Props) {
   const navigation = useNavigation();
   const list = useRef<FlatList>(null);
   useScrollToTop(list);
@@ -35,6 +41,7 @@ export default function DayTradeList({ portfolio, date, header, footer }: Props)
           />
         </GroupedItem>
       )}
+      ListEmptyComponent={emptyContent}
       ListFooterComponent={<Stack edge={items.length > 0 ? 'footer' : undefined}>{footer}</Stack>}
     />
   );

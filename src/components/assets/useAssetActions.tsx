@@ -9,7 +9,7 @@ export function useAssetActions() {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const context = useServiceContext();
-  const { askConfirmation, reportResult, runWithProgress } = useDialogs();
+  const { runDestructiveAction } = useDialogs();
 
   /** Opens the form, or the upgrade prompt at the free limit. */
   function addAsset(): void {
@@ -17,25 +17,21 @@ export function useAssetActions() {
     else navigation.navigate('Upgrade', { isAtAssetLimit: true });
   }
 
-  async function confirmAndDelete(
+  function confirmAndDelete(
     { asset, trades }: Holding,
     onConfirmed?: () => void,
-  ): Promise<void> {
-    const isConfirmed = await askConfirmation({
+  ): Promise<boolean> {
+    return runDestructiveAction({
       title: t('assets.deleteTitle', { name: asset.name }),
       message:
         trades.length > 0
           ? t('assets.deleteMessage', { count: trades.length })
           : t('assets.deleteEmptyMessage'),
       confirmLabel: t('assets.delete'),
-      isDestructive: true,
+      successMessage: t('assets.deleted'),
+      onConfirmed,
+      run: () => deleteAsset(context, asset.id),
     });
-    if (!isConfirmed) return;
-    onConfirmed?.();
-    reportResult(
-      await runWithProgress(t('common.recalculating'), () => deleteAsset(context, asset.id)),
-      t('assets.deleted'),
-    );
   }
 
   return { addAsset, confirmAndDelete };

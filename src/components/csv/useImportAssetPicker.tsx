@@ -4,8 +4,7 @@ import { listPositions } from '../../domain/positions';
 import { ASSET_CLASSES } from '../../domain/records';
 import { useLocalizer } from '../../store/FormatterContext';
 import { usePortfolio } from '../../store/ServicesContext';
-import AssetBadge from '../assets/AssetBadge';
-import { describeAsset } from '../assets/assetPresentation';
+import { createAssetOption } from '../assets/createAssetOption';
 import IconTile from '../common/IconTile';
 import { useDialogs } from '../overlays/useDialogs';
 import NewAssetSheet, { type NewAssetChoice } from './NewAssetSheet';
@@ -19,12 +18,7 @@ export function useImportAssetPicker(choices: CsvChoices, onChange: (changes: Cs
   function listExistingOptions(assetIds?: readonly string[]) {
     return listPositions(portfolio)
       .filter(({ asset }) => !assetIds || assetIds.includes(asset.id))
-      .map(({ asset }) => ({
-        value: { assetId: asset.id },
-        title: asset.name,
-        subtitle: describeAsset(t, asset),
-        leading: <AssetBadge asset={asset} />,
-      }));
+      .map(({ asset }) => createAssetOption(t, asset, { assetId: asset.id }));
   }
 
   /** For a file that names no asset. */

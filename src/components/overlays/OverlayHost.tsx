@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { waitForPaint } from '../../hooks/waitForPaint';
 import { OverlayContext, type Overlays } from '../../store/OverlayContext';
 import ProgressOverlay, { type Progress } from './ProgressOverlay';
@@ -36,10 +36,7 @@ export default function OverlayHost({ children }: Props) {
           latest.dismissSheet = () => resolve(undefined);
           setSheet({ id, content: render(close), dismiss: () => close(), isClosing: false });
         }),
-      showToast: message => {
-        AccessibilityInfo.announceForAccessibility(message);
-        setToast({ id: ++latest.id, message });
-      },
+      showToast: message => setToast({ id: ++latest.id, message }),
       runWithProgress: async (label, task) => {
         setProgress({ label, fraction: null });
         try {

@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTransitionMs } from '../../store/MotionContext';
 import { colors, durations, radii, sizes, spacing } from '../../theme';
 import ThemedText from '../common/ThemedText';
@@ -12,6 +13,7 @@ export default function Toast({ message, onHidden }: Props) {
   const { bottom } = useSafeAreaInsets();
   const duration = useTransitionMs();
   const [opacity] = useState(() => new Animated.Value(0));
+  useAnnouncement(message);
   const notifyHidden = useEffectEvent(onHidden);
 
   useEffect(() => {

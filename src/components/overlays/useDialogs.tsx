@@ -15,6 +15,14 @@ type Confirmation = Message & {
   isDestructive?: boolean;
 };
 
+type DestructiveAction = Pick<Confirmation, 'title' | 'message' | 'confirmLabel'> & {
+  progressLabel?: string;
+  successMessage: string;
+  /** Runs once the user has confirmed, before progress is shown. */
+  onConfirmed?: () => void;
+  run: () => Promise<Result<unknown, Failure>>;
+};
+
 /** The app's standard sheets, as promises. */
 export function useDialogs() {
   const localizer = useLocalizer();
@@ -67,5 +75,26 @@ export function useDialogs() {
     return result.ok;
   }
 
-  return { ...overlays, showMessage, askConfirmation, chooseOption, showFailure, reportResult };
+  /** Asks first, then runs the action behind progress and reports it. Resolves whether it succeeded. */
+  async function runDestructiveAction({
+    progressLabel = t('common.recalculating'),
+    successMessage,
+    onConfirmed,
+    run,
+    ...question
+  }: DestructiveAction): Promise<boolean> {
+    if (!(await askConfirmation({ ...question, isDestructive: true }))) return false;
+    onConfirmed?.();
+    return reportResult(await overlays.runWithProgress(progressLabel, run), successMessage);
+  }
+
+  return {
+    ...overlays,
+    runDestructiveAction,
+    showMessage,
+    askConfirmation,
+    chooseOption,
+    showFailure,
+    reportResult,
+  };
 }

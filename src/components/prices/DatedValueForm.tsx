@@ -45,7 +45,7 @@ export default function DatedValueForm({
   const context = useServiceContext();
   const { today } = usePortfolio();
   const { toText, numberSchema, positiveSchema } = useTypedNumbers();
-  const { askConfirmation, reportResult, runWithProgress } = useDialogs();
+  const { reportResult, runDestructiveAction } = useDialogs();
   const confirmPrices = usePriceCheck();
   const [defaultValues] = useState({
     date: stored?.date ?? today,
@@ -75,20 +75,14 @@ export default function DatedValueForm({
     );
   }
 
-  async function deleteRecord(): Promise<boolean> {
-    const confirmation = {
+  function deleteRecord(): Promise<boolean> {
+    return runDestructiveAction({
       title: t(`${kind}.deleteTitle`),
       message: t('prices.deleteMessage'),
       confirmLabel: t(`${kind}.delete`),
-      isDestructive: true,
-    };
-    if (!(await askConfirmation(confirmation))) return false;
-    return reportResult(
-      await runWithProgress(t('common.recalculating'), () =>
-        savePrices(context, { replaced: stored }),
-      ),
-      t(`${kind}.deleted`),
-    );
+      successMessage: t(`${kind}.deleted`),
+      run: () => savePrices(context, { replaced: stored }),
+    });
   }
 
   return (

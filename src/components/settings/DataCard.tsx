@@ -7,8 +7,6 @@ import { exportBackup } from '../../services/backup/exportBackup';
 import { undoBackupImport } from '../../services/backup/importBackup';
 import { exportTradesCsv } from '../../services/csv/exportCsv';
 import { undoCsvImport } from '../../services/csv/importCsv';
-import type { Failure } from '../../services/failures';
-import type { Result } from '../../domain/result';
 import { useLocalizer } from '../../store/FormatterContext';
 import { usePortfolio, useServiceContext, useSettings } from '../../store/ServicesContext';
 import ListRow from '../common/ListRow';
@@ -21,7 +19,7 @@ export default function DataCard() {
   const context = useServiceContext();
   const { today, holdings } = usePortfolio();
   const { lastExportAt, lastImport, syncEnabled } = useSettings();
-  const { askConfirmation, reportResult, runWithProgress } = useDialogs();
+  const { reportResult, runDestructiveAction, runWithProgress } = useDialogs();
   const { restoreBackup, pickCsv } = useImports();
   const describeTime = (timestamp: string) => formatInstant(new Date(timestamp), today);
 
@@ -30,26 +28,20 @@ export default function DataCard() {
     reportResult(result, result.ok && result.value === 'shared' ? t('backup.exported') : undefined);
   }
 
-  async function undoImport(kind: 'backup' | 'csv'): Promise<void> {
+  function undoImport(kind: 'backup' | 'csv'): Promise<boolean> {
     const message = [
       t(`backup.undoMessages.${kind}`),
       kind === 'backup' && syncEnabled && t('backup.syncWarning'),
     ]
       .filter(Boolean)
       .join(' ');
-    if (
-      !(await askConfirmation({
-        title: t('backup.undoTitle'),
-        message,
-        confirmLabel: t('backup.undo'),
-        isDestructive: true,
-      }))
-    )
-      return;
-    const result = await runWithProgress<Result<null, Failure>>(t('common.recalculating'), () =>
-      kind === 'backup' ? undoBackupImport(context) : undoCsvImport(context),
-    );
-    reportResult(result, t('backup.undone'));
+    return runDestructiveAction({
+      title: t('backup.undoTitle'),
+      message,
+      confirmLabel: t('backup.undo'),
+      successMessage: t('backup.undone'),
+      run: () => (kind === 'backup' ? undoBackupImport(context) : undoCsvImport(context)),
+    });
   }
 
   return (

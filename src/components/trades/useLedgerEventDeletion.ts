@@ -7,23 +7,18 @@ import { useDialogs } from '../overlays/useDialogs';
 export function useLedgerEventDeletion(kind: 'trades' | 'splits', id: string | undefined) {
   const { t } = useLocalizer();
   const context = useServiceContext();
-  const { askConfirmation, reportResult, runWithProgress } = useDialogs();
+  const { runDestructiveAction } = useDialogs();
   if (id === undefined) return undefined;
   const label = t(`${kind}.delete`);
   return {
     label,
-    onDelete: async () => {
-      const confirmation = {
+    onDelete: () =>
+      runDestructiveAction({
         title: t(`${kind}.deleteTitle`),
         message: t(`${kind}.deleteMessage`),
         confirmLabel: label,
-        isDestructive: true,
-      };
-      if (!(await askConfirmation(confirmation))) return false;
-      const result = await runWithProgress(t('common.recalculating'), () =>
-        deleteLedgerEvent(context, kind, id),
-      );
-      return reportResult(result, t(`${kind}.deleted`));
-    },
+        successMessage: t(`${kind}.deleted`),
+        run: () => deleteLedgerEvent(context, kind, id),
+      }),
   };
 }

@@ -26,12 +26,12 @@ const NUMERIC_FIELDS: readonly (CsvField | null)[] = [
   'receivedAmount',
 ];
 
-export function quoteCell(text: string): string {
+export function truncateCell(text: string): string {
   return text.slice(0, MAX_QUOTED_LENGTH);
 }
 
 export function rejectValue(field: CsvField, value: string, reason: FieldError): RowResult<never> {
-  return fail({ code: 'invalidValue', field, value: quoteCell(value), reason });
+  return fail({ code: 'invalidValue', field, value: truncateCell(value), reason });
 }
 
 /** Finds `Currency (Total)` or `Total currency` for `Total`, else an unnamed column to its right. */
@@ -138,7 +138,7 @@ export class CellReader {
     const { currency } = this.choices;
     const isDollarSign = amount.unitText === '$';
     if (!currency && !isDollarSign) {
-      const value = quoteCell(row.cells[amount.columnIndex] ?? '');
+      const value = truncateCell(row.cells[amount.columnIndex] ?? '');
       this.addQuestion({ code: 'currency', line: row.line, value });
     }
     this.defaultCurrency = currency && (!isDollarSign || fitsSign(currency)) ? currency : USD;
@@ -170,7 +170,7 @@ export class CellReader {
       this.detectedNumberStyle = detectNumberStyle(cells);
     }
     if (!this.detectedNumberStyle)
-      this.addQuestion({ code: 'numberStyle', line: row.line, value: quoteCell(text) });
+      this.addQuestion({ code: 'numberStyle', line: row.line, value: truncateCell(text) });
     return this.detectedNumberStyle ?? 'decimalPoint';
   }
 
@@ -186,7 +186,7 @@ export class CellReader {
     const options = orders.flatMap(order => (dates[order] ? [{ order, date: dates[order] }] : []));
     const firstDate = options[0]?.date;
     if (options.some(({ date }) => date !== firstDate)) {
-      const value = quoteCell(this.getCell(row, 'date'));
+      const value = truncateCell(this.getCell(row, 'date'));
       this.addQuestion({ code: 'dateOrder', line: row.line, value, options });
     }
     return firstDate;

@@ -1,8 +1,7 @@
 import { USD } from '../currencies';
-import { addDays } from '../dates';
 import { Decimal, deriveQuotient } from '../decimal';
 import { positiveDecimalSchema } from '../fieldSchemas';
-import { MAX_FILE_DAYS_AHEAD } from '../limits';
+import { getMaxImportDate } from '../limits';
 import { findRateOnOrBefore } from '../rates';
 import { getRecordSchemas, parseWithSchema, type FieldFailure } from '../recordSchemas';
 import { succeed } from '../result';
@@ -48,7 +47,7 @@ export function readTypedRates(choices: CsvChoices): ReadonlyMap<string, string>
 
 /** Returns functions that give source rows their rates and validate them with the record schemas. */
 export function createRowDrafter(state: CsvPlanState, typedRates: ReadonlyMap<string, string>) {
-  const schemas = getRecordSchemas(addDays(state.today, MAX_FILE_DAYS_AHEAD));
+  const schemas = getRecordSchemas(getMaxImportDate(state.today));
   const assetResults = new Map<string, RowResult<null>>();
 
   function validateAsset({ asset, assetCurrency }: SourceTrade | SourceSplit): RowResult<null> {

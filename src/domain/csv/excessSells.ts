@@ -1,6 +1,6 @@
 import { Decimal, ZERO } from '../decimal';
 import type { Holding } from '../holding';
-import type { LedgerEvent } from '../ledger';
+import { getOversoldIds, type LedgerEvent } from '../ledger';
 import { compareText, getDate } from '../ordering';
 import { splitQuantity } from '../splits';
 import type { PlannedSplit, PlannedTrade } from './csvTypes';
@@ -15,7 +15,7 @@ function compareEvents(left: Event, right: Event): number {
 
 /** Returns, per event, the quantity that must remain after it for the stored sells to stay valid. */
 function listReservedQuantities(events: readonly Event[], holding: Holding): Decimal[] {
-  const oversoldIds = new Set(holding.ledger.oversoldTrades.map(({ tradeId }) => tradeId));
+  const oversoldIds = getOversoldIds(holding.ledger);
   let reserved = ZERO;
   return events
     .toReversed()

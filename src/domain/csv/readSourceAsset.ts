@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from '../limits';
 import { fail, succeed } from '../result';
-import { quoteCell, rejectValue, type CellReader, type RowResult } from './CellReader';
+import { truncateCell, rejectValue, type CellReader, type RowResult } from './CellReader';
 import type { AssetKind, CsvRow } from './csvTypes';
 import { getCoinName, normalizeSymbol, readUnit, splitPair, splitSymbolAndName } from './units';
 import { readAssetKind } from './words';
@@ -75,7 +75,7 @@ function readImpliedAsset(reader: CellReader, row: CsvRow): SourceAsset {
 function readNamedAsset(reader: CellReader, row: CsvRow): RowResult<SourceAsset> {
   const classText = reader.getCell(row, 'assetClass');
   const kind = readAssetKind(classText);
-  if (kind === 'unsupported') return fail({ code: 'notTrade', value: quoteCell(classText) });
+  if (kind === 'unsupported') return fail({ code: 'notTrade', value: truncateCell(classText) });
   const symbolText = reader.getText(row, 'symbol');
   const nameText = reader.getText(row, 'name');
   const assetId = reader.getCell(row, 'assetId');
@@ -93,7 +93,7 @@ function readNamedAsset(reader: CellReader, row: CsvRow): RowResult<SourceAsset>
   const isConversion =
     symbolText.split(/[./]/).filter(code => readUnit(code)?.isCurrency).length > 1;
   if (symbolText.startsWith('$$') || isConversion)
-    return fail({ code: 'notTrade', value: quoteCell(symbolText) });
+    return fail({ code: 'notTrade', value: truncateCell(symbolText) });
 
   const [symbolPart, namePart] = splitSymbolAndName(symbolText);
   const [name = ''] = (nameText || namePart).split('\n');

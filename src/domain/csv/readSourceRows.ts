@@ -1,6 +1,6 @@
 import type { TradeSide } from '../records';
 import { fail, succeed } from '../result';
-import { quoteCell, rejectValue, type CellReader, type RowResult } from './CellReader';
+import { truncateCell, rejectValue, type CellReader, type RowResult } from './CellReader';
 import type { CsvRow, SkippedRow } from './csvTypes';
 import { parseTimeOfDay } from './dateText';
 import { parseNumberText } from './numberText';
@@ -24,7 +24,7 @@ type Activity = { asset: SourceAsset; side: TradeSide; amounts: RowAmounts };
 type AssetReader = (row: CsvRow) => RowResult<SourceAsset>;
 
 function rejectActivity(text: string): RowResult<never> {
-  return fail({ code: 'notTrade', value: quoteCell(text) });
+  return fail({ code: 'notTrade', value: truncateCell(text) });
 }
 
 /** Reads a row that lists what was sent and what was received; one of the two must be money. */

@@ -1,7 +1,13 @@
 import { Decimal, deriveQuotient, isAboveZero, sumDecimals } from '../decimal';
 import type { TradeSide } from '../records';
 import { fail, succeed } from '../result';
-import { quoteCell, rejectValue, type Amount, type CellReader, type RowResult } from './CellReader';
+import {
+  truncateCell,
+  rejectValue,
+  type Amount,
+  type CellReader,
+  type RowResult,
+} from './CellReader';
 import type { CsvField, CsvRow } from './csvTypes';
 import { shiftDecimal } from './numberText';
 import type { SourceAsset } from './readSourceAsset';
@@ -128,7 +134,7 @@ function getGrossOfTotal(context: RowContext, total: Money, columnIndex: number,
   const isStatedInclusive = INCLUSIVE_TOTAL_HEADER.test(reader.headers[columnIndex]?.key ?? '');
   const includesFee = reader.choices.totalIncludesFee ?? (isStatedInclusive || undefined);
   if (includesFee === undefined) {
-    const value = quoteCell(row.cells[columnIndex] ?? '');
+    const value = truncateCell(row.cells[columnIndex] ?? '');
     reader.addQuestion({ code: 'totalIncludesFee', line: row.line, value });
   }
   return includesFee ? removeFee(total.value, fee, side) : total.value;

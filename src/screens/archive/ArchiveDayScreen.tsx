@@ -9,7 +9,7 @@ import LabeledValue from '../../components/common/LabeledValue';
 import MissingRecordPage from '../../components/common/MissingRecordPage';
 import RoundButton from '../../components/common/RoundButton';
 import StackPage from '../../components/common/StackPage';
-import { findArchiveDay, listDayTrades } from '../../domain/archive';
+import { findArchiveDay } from '../../domain/archive';
 import { addDays } from '../../domain/dates';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLocalizer } from '../../store/FormatterContext';
@@ -53,6 +53,11 @@ export default function ArchiveDayScreen({ navigation, route }: ScreenProps<'Arc
       <DayTradeList
         portfolio={portfolio}
         date={date}
+        emptyContent={
+          <Card>
+            <Caption align="center">{t('archive.noTrades')}</Caption>
+          </Card>
+        }
         header={
           <>
             <DayCard day={day} />
@@ -64,11 +69,6 @@ export default function ArchiveDayScreen({ navigation, route }: ScreenProps<'Arc
               <LabeledValue label={t('archive.peakToDate')} value={formatMoney(day.peakValueUsd)} />
             </Card>
             <Heading title={t('assets.lists.trades')} />
-            {listDayTrades(portfolio, date).length === 0 && (
-              <Card>
-                <Caption align="center">{t('archive.noTrades')}</Caption>
-              </Card>
-            )}
           </>
         }
       />

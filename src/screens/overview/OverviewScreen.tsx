@@ -4,8 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, useRef } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
-import AssetBadge from '../../components/assets/AssetBadge';
-import { describeAsset } from '../../components/assets/assetPresentation';
+import { createAssetOption } from '../../components/assets/createAssetOption';
 import PositionWarnings from '../../components/assets/PositionWarnings';
 import { useAssetActions } from '../../components/assets/useAssetActions';
 import Button from '../../components/common/Button';
@@ -54,12 +53,9 @@ export default function OverviewScreen() {
   const duePlans = plans.filter(({ dueDates }) => dueDates.length > 0);
 
   async function logTrade(): Promise<void> {
-    const options = positions.map(({ asset }) => ({
-      title: asset.name,
-      subtitle: describeAsset(t, asset),
-      leading: <AssetBadge asset={asset} />,
-      value: () => navigation.navigate('TradeForm', { assetId: asset.id }),
-    }));
+    const options = positions.map(({ asset }) =>
+      createAssetOption(t, asset, () => navigation.navigate('TradeForm', { assetId: asset.id })),
+    );
     const addOption = {
       title: t('assets.add'),
       leading: <IconTile symbol={Plus} color="textPrimary" />,

@@ -49,7 +49,7 @@ export default function SettingsScreen() {
   const portfolio = usePortfolio();
   const settings = useSettings();
   const { language } = usePreferences();
-  const { askConfirmation, chooseOption, reportResult, runWithProgress } = useDialogs();
+  const { chooseOption, reportResult, runDestructiveAction, runWithProgress } = useDialogs();
   const scrollView = useRef<ScrollView>(null);
   useScrollToTop(scrollView);
   const { device } = context.dependencies;
@@ -75,24 +75,19 @@ export default function SettingsScreen() {
     });
   }
 
-  async function confirmAndErase(): Promise<void> {
+  function confirmAndErase(): Promise<boolean> {
     const hasCloudCopy = settings.syncEnabled || settings.lastSyncAt !== null;
     const message = [t('settings.eraseMessage'), hasCloudCopy && t('settings.eraseSyncMessage')]
       .filter(Boolean)
       .join(' ');
-    if (
-      !(await askConfirmation({
-        title: t('settings.eraseTitle'),
-        message,
-        confirmLabel: t('settings.erase'),
-        isDestructive: true,
-      }))
-    )
-      return;
-    reportResult(
-      await runWithProgress(t('settings.erasing'), () => eraseAllData(context)),
-      t('settings.erased'),
-    );
+    return runDestructiveAction({
+      title: t('settings.eraseTitle'),
+      message,
+      confirmLabel: t('settings.erase'),
+      progressLabel: t('settings.erasing'),
+      successMessage: t('settings.erased'),
+      run: () => eraseAllData(context),
+    });
   }
 
   return (

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addDays, getEarlierDate, toLocalDate } from '../../domain/dates';
+import { getEarlierDate, toLocalDate } from '../../domain/dates';
 import { Decimal } from '../../domain/decimal';
 import {
   anyDateSchema,
@@ -8,7 +8,7 @@ import {
   timestampSchema,
   type FieldError,
 } from '../../domain/fieldSchemas';
-import { MAX_FILE_DAYS_AHEAD, MAX_TRADE_COUNT, MIN_DATE } from '../../domain/limits';
+import { getMaxImportDate, MAX_TRADE_COUNT, MIN_DATE } from '../../domain/limits';
 import { getRecordSchemas, parseWithSchema } from '../../domain/recordSchemas';
 import {
   getRecordKey,
@@ -115,7 +115,7 @@ function readLastPrices(
     const date = toLocalDate(new Date(lastPriceAt));
     if (lastPriceAt < MIN_DATE || date < MIN_DATE)
       return rejectRow('assets', index, 'lastPriceAt', 'dateTooEarly');
-    if (date > addDays(today, MAX_FILE_DAYS_AHEAD))
+    if (date > getMaxImportDate(today))
       return rejectRow('assets', index, 'lastPriceAt', 'dateInFuture');
     prices.push({
       assetId: id,
@@ -166,7 +166,7 @@ export async function parseBackup(
   let stepCount = 0;
   const reportStep = () => onProgress?.((++stepCount * ROWS_PER_PROGRESS_STEP) / rowCount);
 
-  const schemas = getRecordSchemas(addDays(today, MAX_FILE_DAYS_AHEAD));
+  const schemas = getRecordSchemas(getMaxImportDate(today));
   const lists: Partial<Record<RecordKind, UserRecord[]>> = {};
   for (const kind of RECORD_KINDS) {
     const parsed =

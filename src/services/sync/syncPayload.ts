@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { addDays } from '../../domain/dates';
-import { MAX_DATE, MAX_FILE_DAYS_AHEAD } from '../../domain/limits';
+import { MAX_DATE, getMaxImportDate } from '../../domain/limits';
 import { getRecordSchemas } from '../../domain/recordSchemas';
 import { getRecordKey, RECORD_KINDS, type RecordKind, type UserRecord } from '../../domain/records';
 import { fail, succeed, type Result } from '../../domain/result';
@@ -49,7 +48,7 @@ function isFlaggedDeleted(input: unknown): boolean {
 export function createPayloadDecoder(
   today: string,
 ): (recordName: string, payload: string) => DecodedRecord {
-  const liveSchemas = getRecordSchemas(addDays(today, MAX_FILE_DAYS_AHEAD));
+  const liveSchemas = getRecordSchemas(getMaxImportDate(today));
   // A deleted record counts nowhere, so it may be dated further ahead.
   const deletedSchemas = getRecordSchemas(MAX_DATE);
 
